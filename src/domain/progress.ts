@@ -1,0 +1,83 @@
+import type { UnlockedAchievements } from './achievements'
+import type { Attempt } from './attempt'
+import {
+  addDayPoint,
+  getTodayProgress,
+  putDailyProgress,
+  setDayGoal,
+  type DailyHistory,
+  type PointSource,
+} from './dailyProgress'
+import type { FlashcardRound } from './flashcardRound'
+import { addAttemptToStat, type LetterStats } from './letterStats'
+import type { LocalDate } from './localDate'
+
+export type WritingGame = 'memory' | 'listening'
+
+export type GameStats = {
+  completedRounds: Record<WritingGame | 'flashcards', number>
+  bestFlashcardScore: number
+}
+
+/** The totals that every screen and achievement reads. */
+export type Progress = {
+  letterStats: LetterStats
+  dailyHistory: DailyHistory
+  gameStats: GameStats
+  achievements: UnlockedAchievements
+}
+
+export const EMPTY_PROGRESS: Progress = {
+  letterStats: {},
+  dailyHistory: [],
+  gameStats: { completedRounds: { memory: 0, listening: 0, flashcards: 0 }, bestFlashcardScore: 0 },
+  achievements: {},
+}
+
+function addGoalPoint(history: DailyHistory, today: LocalDate, dailyGoal: number, source: PointSource) {
+  return putDailyProgress(history, addDayPoint(getTodayProgress(history, today, dailyGoal), source))
+}
+
+export function recordAttempt(progress: Progress, attempt: Attempt, dailyGoal: number): Progress {
+  const stat = addAttemptToStat(progress.letterStats[attempt.letterId], attempt)
+  return {
+    ...progress,
+    letterStats: { ...progress.letterStats, [attempt.letterId]: stat },
+    dailyHistory: addGoalPoint(progress.dailyHistory, attempt.localDate, dailyGoal, attempt.mode),
+  }
+}
+
+/** Earns no goal point: each attempt of the round has already earned its own. */
+export function recordWritingRound(progress: Progress, game: WritingGame): Progress {
+  const { completedRounds } = progress.gameStats
+  return {
+    ...progress,
+    gameStats: {
+      ...progress.gameStats,
+      completedRounds: { ...completedRounds, [game]: completedRounds[game] + 1 },
+    },
+  }
+}
+
+export function recordFlashcardRound(progress: Progress, round: FlashcardRound, dailyGoal: number): Progress {
+  const { completedRounds, bestFlashcardScore } = progress.gameStats
+  return {
+    ...progress,
+    dailyHistory: addGoalPoint(progress.dailyHistory, round.localDate, dailyGoal, 'flashcards'),
+    gameStats: {
+      completedRounds: { ...completedRounds, flashcards: completedRounds.flashcards + 1 },
+      bestFlashcardScore: Math.max(bestFlashcardScore, round.correct),
+    },
+  }
+}
+
+/** Writes the row of `today`, even at a count of 0, and no other row. */
+export function recordGoal(progress: Progress, today: LocalDate, dailyGoal: number): Progress {
+  const row = setDayGoal(getTodayProgress(progress.dailyHistory, today, dailyGoal), dailyGoal)
+  return { ...progress, dailyHistory: putDailyProgress(progress.dailyHistory, row) }
+}
+
+export function recordCelebration(progress: Progress, today: LocalDate, dailyGoal: number): Progress {
+  const row = { ...getTodayProgress(progress.dailyHistory, today, dailyGoal), goalCelebrated: true }
+  return { ...progress, dailyHistory: putDailyProgress(progress.dailyHistory, row) }
+}
