@@ -1,0 +1,1 @@
+export const lookAlikes = { nuMe: '„nu“ завършва с примка, а „me“ – не.' }

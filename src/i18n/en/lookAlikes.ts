@@ -1,0 +1,1 @@
+export const lookAlikes = { nuMe: '“nu” ends in a loop; “me” does not.' }

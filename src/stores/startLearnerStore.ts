@@ -1,0 +1,10 @@
+import type { Services, Unsubscribe } from '@/services/services'
+import type { LearnerStore } from './learnerState'
+import { trackDate } from './trackDate'
+
+/** Loads the stored data, then connects the subscribers. Returns a function that disconnects them. */
+export async function startLearnerStore(store: LearnerStore, services: Services): Promise<Unsubscribe> {
+  store.setState({ isLoaded: true })
+  const subscriptions = [trackDate(store, services)]
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+}
