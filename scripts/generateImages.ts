@@ -1,0 +1,26 @@
+// Writes the PNG files in assets/images. Usage: npm run generate:images
+// Prerequisite: Chromium, at CHROMIUM_PATH or on PATH.
+import { chromium } from '@playwright/test'
+import { createPaperGrainSvg, PAPER_GRAIN_SIZE } from './images/createPaperGrainSvg'
+import { findChromium } from './images/findChromium'
+
+const OUTPUT_DIRECTORY = 'assets/images'
+
+const IMAGES = [{ name: 'paper-grain', size: PAPER_GRAIN_SIZE, svg: createPaperGrainSvg() }]
+
+async function generateImages(): Promise<void> {
+  const browser = await chromium.launch({ executablePath: findChromium() })
+  try {
+    const page = await browser.newPage()
+    for (const { name, size, svg } of IMAGES) {
+      await page.setViewportSize({ width: size, height: size })
+      await page.setContent(`<style>body { margin: 0 } svg { display: block }</style>${svg}`)
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png`, omitBackground: true })
+    }
+  } finally {
+    await browser.close()
+  }
+  console.log(`Wrote ${IMAGES.length} images to ${OUTPUT_DIRECTORY}`)
+}
+
+void generateImages()
