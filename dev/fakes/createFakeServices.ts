@@ -3,6 +3,7 @@ import { createSeededRandom } from '../createSeededRandom'
 import { createFakeClock } from './createFakeClock'
 import { createFakeReminderScheduler } from './createFakeReminderScheduler'
 import { createFakeSystem } from './createFakeSystem'
+import { createFakeWidgetPublisher } from './createFakeWidgetPublisher'
 import { createMemoryStorage } from './createMemoryStorage'
 
 type FakeServicesOptions = { now?: string; timeZone?: string; languageCode?: string | null; seed?: number }
@@ -28,6 +29,7 @@ export function createFakeServices({
       playSuccess: () => void hapticEvents.push('success'),
     },
     reminders: createFakeReminderScheduler(),
+    widgets: createFakeWidgetPublisher(),
     system: createFakeSystem(languageCode),
     logger: {
       loggedErrors,

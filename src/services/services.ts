@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react'
 import type { LocalDate } from '@/domain/localDate'
 import type { Random } from '@/domain/random'
+import type { WidgetSnapshot } from '@/domain/widgetSnapshot'
 
 export type Unsubscribe = () => void
 
@@ -30,13 +31,36 @@ export type Haptics = {
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined'
 
+/** One occurrence of a weekly reminder, with its text in the learner's language. */
+export type ReminderOccurrence = {
+  localDate: LocalDate
+  triggerAt: Date
+  title: string
+  body: string
+  /** The name under which Android lists reminders in the system settings. */
+  channelName: string
+}
+
 export type ReminderScheduler = {
-  requestPermission(): Promise<NotificationPermission>
+  requestPermission(channelName: string): Promise<NotificationPermission>
   getPermission(): Promise<NotificationPermission>
-  /** Schedules the next occurrence of `weekday` at `time` as a one-off. */
-  scheduleWeekly(weekday: number, time: string, letterId: string): Promise<'scheduled' | 'denied'>
+  /**
+   * Schedules `occurrence` of `weekday` at `time` as a one-off, because a repeating trigger can
+   * neither change its letter nor skip a date. Without the permission it schedules nothing.
+   */
+  scheduleWeekly(
+    weekday: number,
+    time: string,
+    letterId: string,
+    occurrence: ReminderOccurrence,
+  ): Promise<'scheduled' | 'denied'>
   cancel(date: LocalDate): Promise<void>
   cancelAll(): Promise<void>
+}
+
+export type WidgetPublisher = {
+  /** Replaces the widgets' content with one snapshot per date, ascending from today. Throws on failure. */
+  publishSnapshots(snapshots: WidgetSnapshot[]): void
 }
 
 export type OperatingSystem = {
@@ -45,6 +69,7 @@ export type OperatingSystem = {
   openSettings(): Promise<void>
   announceText(text: string): void
   addForegroundListener(listener: () => void): Unsubscribe
+  /** When a tap on a reminder launched the app, `listener` is called at once. */
   addReminderTapListener(listener: () => void): Unsubscribe
 }
 
@@ -66,6 +91,7 @@ export type Services = {
   audio: PronunciationPlayer
   haptics: Haptics
   reminders: ReminderScheduler
+  widgets: WidgetPublisher
   system: OperatingSystem
   logger: Logger
   /** Opens when mounted. */

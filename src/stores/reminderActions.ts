@@ -1,3 +1,4 @@
+import { getTranslator } from '@/i18n/translations'
 import type { Services } from '@/services/services'
 import type { LearnerActions, LearnerStore } from './learnerState'
 import { queueToast } from './queueToast'
@@ -15,8 +16,9 @@ export function createReminderActions(
       if (reminderOn && settings.reminderDays.length === 0) return showRefusal()
       set({ settings: { ...settings, reminderOn } })
       if (!reminderOn) return
+      const channelName = getTranslator(settings.language)('reminder.channelName')
       try {
-        set({ notificationPermission: await reminders.requestPermission() })
+        set({ notificationPermission: await reminders.requestPermission(channelName) })
       } catch (error) {
         logger.logError('Notification permission request failed', error)
       }

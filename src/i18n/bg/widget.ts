@@ -1,1 +1,13 @@
-export const widget = {}
+export const widget = {
+  goal: 'от {{goal}}',
+  streakShort_one: '{{count}} ден',
+  streakShort_other: '{{count}} дни',
+  streakLong_one: 'Серия: {{count}} ден',
+  streakLong_other: 'Серия: {{count}} дни',
+  letterTitle: 'Буква на деня',
+  spokenProgress: 'Дневна цел: {{todayCount}} от {{goal}}',
+  spokenLetter: {
+    hiragana: 'Буква на деня: {{reading}}, хирагана',
+    katakana: 'Буква на деня: {{reading}}, катакана',
+  },
+}
