@@ -1,5 +1,5 @@
 import type { AttemptMode } from './attempt'
-import type { LocalDate } from './localDate'
+import { addDays, type LocalDate } from './localDate'
 
 /** What earns a goal point: a scored attempt in any mode, or a completed flashcard round. */
 export type PointSource = AttemptMode | 'flashcards'
@@ -51,6 +51,13 @@ export function findDailyProgress(history: DailyHistory, localDate: LocalDate): 
 export function getTodayProgress(history: DailyHistory, today: LocalDate, dailyGoal: number): DailyProgress {
   const row: DailyProgress | undefined = history[countRowsUpTo(history, today) - 1]
   return row?.localDate === today ? row : createDailyProgress(today, dailyGoal)
+}
+
+/** Returns the rows before `firstDate`, those from `firstDate` to `lastDate`, and those after it. */
+export function splitHistory(history: DailyHistory, firstDate: LocalDate, lastDate: LocalDate) {
+  const startIndex = countRowsUpTo(history, addDays(firstDate, -1))
+  const endIndex = countRowsUpTo(history, lastDate)
+  return [history.slice(0, startIndex), history.slice(startIndex, endIndex), history.slice(endIndex)]
 }
 
 /** Inserts `row`, or replaces the row of its date. The other rows keep their identity. */

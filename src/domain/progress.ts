@@ -6,6 +6,7 @@ import {
   putDailyProgress,
   setDayGoal,
   type DailyHistory,
+  type DailyProgress,
   type PointSource,
 } from './dailyProgress'
 import type { FlashcardRound } from './flashcardRound'
@@ -75,6 +76,17 @@ export function recordFlashcardRound(progress: Progress, round: FlashcardRound, 
 export function recordGoal(progress: Progress, today: LocalDate, dailyGoal: number): Progress {
   const row = setDayGoal(getTodayProgress(progress.dailyHistory, today, dailyGoal), dailyGoal)
   return { ...progress, dailyHistory: putDailyProgress(progress.dailyHistory, row) }
+}
+
+/**
+ * Gives `dailyGoal` to the latest row when that row is today's. They differ when the date has moved back,
+ * the goal was changed, and the later date comes again. A revisited earlier row keeps its own goal, because
+ * a goal never applies to dates before the one on which it was chosen.
+ */
+export function applyGoalToLatestRow(progress: Progress, today: LocalDate, dailyGoal: number): Progress {
+  const latestRow: DailyProgress | undefined = progress.dailyHistory[progress.dailyHistory.length - 1]
+  const isOutdated = latestRow?.localDate === today && latestRow.goalAtThatDay !== dailyGoal
+  return isOutdated ? recordGoal(progress, today, dailyGoal) : progress
 }
 
 export function recordCelebration(progress: Progress, today: LocalDate, dailyGoal: number): Progress {

@@ -3,6 +3,7 @@ import { unlockAchievements } from '@/domain/achievements'
 import { FLASHCARD_QUESTION_COUNT } from '@/domain/flashcardRound'
 import { getLocalDate } from '@/domain/localDate'
 import {
+  applyGoalToLatestRow,
   EMPTY_PROGRESS,
   recordAttempt,
   recordCelebration,
@@ -15,6 +16,7 @@ import { scoreDrawing } from '@/domain/scoring/scoreDrawing'
 import { createDefaultSettings, isValidDailyGoal, type Settings } from '@/domain/settings'
 import type { Services } from '@/services/services'
 import type { LearnerData, LearnerState, LearnerStore } from './learnerState'
+import { createPersistence } from './persistence/createPersistence'
 import { createReminderActions } from './reminderActions'
 
 export function createLearnerStore(services: Services): LearnerStore {
@@ -32,7 +34,7 @@ export function createLearnerStore(services: Services): LearnerStore {
     return { id: random().toString(36).slice(2), createdAt: instant, localDate: today }
   }
 
-  return createStore<LearnerState>((set, get) => {
+  const store: LearnerStore = createStore<LearnerState>((set, get) => {
     /** The one path by which progress changes: it unlocks achievements and commits in a single update. */
     function commitProgress(
       reading: ClockReading,
@@ -40,10 +42,14 @@ export function createLearnerStore(services: Services): LearnerStore {
       changes: Partial<LearnerData> = {},
     ) {
       const { instant, today, timeZone } = reading
-      const { progress, unlockedIds } = unlockAchievements(nextProgress, {
-        unlockedAt: instant,
-        localDate: today,
-      })
+      const { dailyGoal } = changes.settings ?? get().settings
+      const { progress, unlockedIds } = unlockAchievements(
+        applyGoalToLatestRow(nextProgress, today, dailyGoal),
+        {
+          unlockedAt: instant,
+          localDate: today,
+        },
+      )
       const unlockToasts = unlockedIds.map((achievementId) => ({
         kind: 'achievement' as const,
         achievementId,
@@ -122,18 +128,27 @@ export function createLearnerStore(services: Services): LearnerStore {
         },
 
         refreshDate() {
-          const { today, timeZone } = readClock()
-          if (today !== get().today || timeZone !== get().timeZone) set({ today, timeZone })
+          const reading = readClock()
+          const { progress, today, timeZone } = get()
+          if (reading.today !== today || reading.timeZone !== timeZone) commitProgress(reading, progress)
         },
 
         dismissToast: () => set({ toasts: get().toasts.slice(1) }),
 
         dismissReadProblem: () => set({ readProblem: null }),
 
-        async resetProgress() {
-          set({ progress: EMPTY_PROGRESS, attempts: [], flashcardRounds: [], toasts: [] })
+        resetProgress() {
+          get().actions.refreshDate()
+          return persistence.resetProgress()
+        },
+
+        connectStorage() {
+          get().actions.refreshDate()
+          return persistence.connectStorage()
         },
       },
     }
   })
+  const persistence = createPersistence(store, services)
+  return store
 }

@@ -7,11 +7,12 @@ import type { Letter } from '@/domain/letters'
 import type { LocalDate } from '@/domain/localDate'
 import type { Progress, WritingGame } from '@/domain/progress'
 import type { Settings } from '@/domain/settings'
-import type { NotificationPermission } from '@/services/services'
+import type { NotificationPermission, Unsubscribe } from '@/services/services'
 
 export type Toast =
   | { kind: 'achievement'; achievementId: AchievementId }
   | { kind: 'writeFailed' }
+  | { kind: 'resetFailed' }
   | { kind: 'weekdayRequired' }
 
 /** Why stored data did not load: an I/O error, an invalid value, or a format from a later release. */
@@ -50,7 +51,10 @@ export type LearnerActions = {
   refreshDate(): void
   dismissToast(): void
   dismissReadProblem(): void
-  resetProgress(): Promise<void>
+  /** Never rejects. On failure it keeps the progress, queues the `resetFailed` toast and resolves to false. */
+  resetProgress(): Promise<boolean>
+  /** Loads the stored data, then saves every change until the returned function is called. */
+  connectStorage(): Promise<Unsubscribe>
 }
 
 export type LearnerState = LearnerData & { actions: LearnerActions }

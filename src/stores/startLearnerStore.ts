@@ -4,7 +4,7 @@ import { trackDate } from './trackDate'
 
 /** Loads the stored data, then connects the subscribers. Returns a function that disconnects them. */
 export async function startLearnerStore(store: LearnerStore, services: Services): Promise<Unsubscribe> {
-  store.setState({ isLoaded: true })
-  const subscriptions = [trackDate(store, services)]
+  const disconnectStorage = await store.getState().actions.connectStorage()
+  const subscriptions = [disconnectStorage, trackDate(store, services)]
   return () => subscriptions.forEach((unsubscribe) => unsubscribe())
 }
