@@ -7,8 +7,8 @@ const APP_ICON_SCALE = 0.9
 const ADAPTIVE_ICON_SCALE = 0.56
 /** Leaves Android's 2 dp of padding on the 24 dp icon. */
 const NOTIFICATION_ICON_SCALE = 1.07
-/** Keeps the pad's corners inside the circle inscribed in the image. */
-const SPLASH_ICON_SCALE = 0.76
+/** Keeps the pad's corners inside Android 12's 192 dp circular mask when the image is 200 dp wide. */
+const SPLASH_ICON_SCALE = 0.72
 
 function scaleContent(scale: number, content: string): string {
   return `<g transform="scale(${scale})">${content}</g>`

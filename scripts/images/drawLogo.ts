@@ -1,15 +1,15 @@
 // SVG fragments of the logo. Lengths are fractions of the pad's side, with the origin at its centre.
-import { getBoundingBox, type Point } from '@/domain/geometry'
+import { getBoundingBox, interpolatePoint, type Point } from '@/domain/geometry'
 import { getLetter, getReferenceStrokes } from '@/domain/letters'
 import type { Colors } from '@/theme/tokens'
 
 const INK_WIDTH = 0.088
 /** The part of each stroke to keep. Brush entries and hooks turn into lumps at INK_WIDTH. */
 const STROKE_RANGES = [
-  [0.1, 1],
+  [0.14, 1],
   [0.05, 1],
   [0, 0.6],
-  [0.055, 1],
+  [0.07, 1],
 ]
 /** The part of the last stroke that is already traced. */
 const TRACED_FRACTION = 0.63
@@ -39,8 +39,20 @@ const STROKES = centreStrokes(
   getReferenceStrokes(getLetter('hira_na')).map((points, index) => sliceStroke(points, STROKE_RANGES[index])),
 )
 
+/** Each inner point is the control point of a quadratic curve that ends midway to the next point. */
+function createSmoothPathData(points: Point[]): string {
+  const formatPoint = ({ x, y }: Point) => `${x},${y}`
+  const curves = points
+    .slice(1, -1)
+    .map(
+      (point, index) =>
+        `Q${formatPoint(point)} ${formatPoint(interpolatePoint(point, points[index + 2], 0.5))}`,
+    )
+  return `M${formatPoint(points[0])}${curves.join('')}L${formatPoint(points[points.length - 1])}`
+}
+
 function drawStrokes(strokes: Point[][], color: string, opacity = 1): string {
-  const pathData = strokes.map((points) => `M${points.map(({ x, y }) => `${x},${y}`).join(' ')}`).join('')
+  const pathData = strokes.map(createSmoothPathData).join('')
   return `<path d="${pathData}" fill="none" stroke="${color}" stroke-opacity="${opacity}"
     stroke-width="${INK_WIDTH}" stroke-linecap="round" stroke-linejoin="round"/>`
 }
