@@ -16,7 +16,7 @@ const TRACED_FRACTION = 0.63
 const GUIDE_OPACITY = 0.32
 const GUIDE_DOT_RADIUS = 0.016
 /** The positions of the guide's dots along the last stroke. */
-const GUIDE_DOT_FRACTIONS = [0.72, 0.775, 0.925, 0.99]
+const GUIDE_DOT_FRACTIONS = [0.696, 0.754, 0.925, 0.99]
 const CROSS_WIDTH = 0.011
 const CROSS_DASH_PATTERN = '0.03 0.036'
 
