@@ -22,6 +22,8 @@ export type PairSums = {
   directionProducts: number
 }
 
+export type PathPair = { drawn: StrokePath; reference: StrokePath; sums: PairSums }
+
 export const EMPTY_SUMS: PairSums = {
   weight: 0,
   drawnX: 0,
@@ -70,6 +72,10 @@ export function addSums(a: PairSums, b: PairSums): PairSums {
     positionProducts: a.positionProducts + b.positionProducts,
     directionProducts: a.directionProducts + b.directionProducts,
   }
+}
+
+export function sumPairs(pairs: PathPair[]): PairSums {
+  return pairs.reduce((total, { sums }) => addSums(total, sums), EMPTY_SUMS)
 }
 
 /** Returns the mean squared distance of the samples from their centre. */

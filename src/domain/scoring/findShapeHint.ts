@@ -1,18 +1,18 @@
-import type { Transform } from './alignment'
+import type { PathPair, Transform } from './alignment'
 import type { Finding, ShapeDeviation } from './finding'
-import type { PathPair } from './fitCost'
 
 /** A stroke that earns at least this similarity did not lose enough to mention. */
 const GOOD_SIMILARITY = 0.8
 /** A smaller deviation, as a fraction of the drawing's size, is hard to see on the overlay. */
 const MIN_DEVIATION = 0.03
+/** Lengthening one end shifts the centre by half as much; a weight above 0.5 names the length instead. */
+const LENGTH_WEIGHT = 0.6
 
 /** Returns how far the drawn stroke deviates in each way, as a distance on the pad. */
 function measureDeviations({ drawn, reference }: PathPair, { scale, offset }: Transform) {
   const shiftX = drawn.center.x - (reference.center.x * scale + offset.x)
   const shiftY = drawn.center.y - (reference.center.y * scale + offset.y)
-  // Lengthening one end moves the centre by half as much, so 0.6 ranks that change above its shift.
-  const growth = 0.6 * (drawn.length - reference.length * scale)
+  const growth = LENGTH_WEIGHT * (drawn.length - reference.length * scale)
   const deviations: [ShapeDeviation, number][] = [
     ['short', -growth],
     ['long', growth],

@@ -1,7 +1,6 @@
 import type { Letter } from '../letters'
-import { getPairSums } from './alignment'
+import { getPairSums, type PathPair } from './alignment'
 import { getPairingFaultCost } from './faultCosts'
-import type { PathPair } from './fitCost'
 import { getReferenceVariants, type ReferenceVariant } from './letterTemplate'
 import type { InkGroup, PreparedDrawing } from './preparedDrawing'
 
@@ -25,11 +24,10 @@ function listGroupPairings(group: InkGroup, variants: ReferenceVariant[]): Pairi
 /** Returns the plausible pairings, listed under the index of the earliest drawn stroke that each uses. */
 export function listPairings(drawing: PreparedDrawing, letter: Letter): Pairing[][] {
   const variants = getReferenceVariants(letter)
-  const singleVariants = variants.filter(({ links }) => links.length === 1)
   const pairings = drawing.strokes.map((stroke) => listGroupPairings(stroke, variants))
   for (const split of drawing.splits) {
     const firstIndex = Math.min(...split.links.map((link) => link.strokeIndex))
-    pairings[firstIndex].push(...listGroupPairings(split, singleVariants))
+    pairings[firstIndex].push(...listGroupPairings(split, variants))
   }
   return pairings
 }

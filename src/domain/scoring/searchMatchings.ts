@@ -12,7 +12,7 @@ const BEAM_WIDTH = 16
 export type Matching = {
   /** In drawing order. */
   pairings: Pairing[]
-  /** Bit sets of the strokes that are accounted for. */
+  /** Bit sets of the paired strokes. */
   drawnMask: number
   referenceMask: number
   sums: PairSums
@@ -31,6 +31,7 @@ const EMPTY_MATCHING: Matching = {
 }
 
 function addPairing(matching: Matching, pairing: Pairing, size: number): Matching {
+  // The larger of two disjoint bit sets holds the highest stroke index.
   const isOutOfOrder = matching.referenceMask > pairing.variant.strokeMask
   const faultCost = matching.faultCost + pairing.faultCost + (isOutOfOrder ? ORDER_COST : 0)
   const sums = addSums(matching.sums, pairing.sums)
@@ -56,8 +57,8 @@ function sortByEstimate(matchings: Matching[]): Matching[] {
   return matchings.sort((a, b) => a.estimatedCost - b.estimatedCost)
 }
 
-export function listMissingIndexes(matching: Matching, letter: Letter): number[] {
-  return letter.strokes.map(({ index }) => index).filter((index) => !(matching.referenceMask & (1 << index)))
+export function countMissingStrokes(matching: Matching, letter: Letter): number {
+  return letter.strokes.filter(({ index }) => (matching.referenceMask & (1 << index)) === 0).length
 }
 
 /** Beam search over the drawn strokes. Returns matchings with at least one pairing, the likeliest first. */
@@ -81,6 +82,6 @@ export function searchMatchings(drawing: PreparedDrawing, letter: Letter): Match
   return sortByEstimate(
     matchings
       .filter(({ pairings }) => pairings.length > 0)
-      .map((matching) => addFaultCost(matching, MISSING_COST * listMissingIndexes(matching, letter).length)),
+      .map((matching) => addFaultCost(matching, MISSING_COST * countMissingStrokes(matching, letter))),
   )
 }

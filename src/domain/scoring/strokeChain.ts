@@ -11,6 +11,9 @@ export type ChainLink = { strokeIndex: number; isReversed: boolean }
 /** Strokes laid end to end. `gapLength` sums the straight lines that connect them. */
 export type StrokeChain = { links: ChainLink[]; gapLength: number }
 
+/** A part of a path, as fractions of its length. */
+export type Span = { start: number; end: number }
+
 function getStartPoint(strokes: Point[][], { strokeIndex, isReversed }: ChainLink): Point {
   const points = strokes[strokeIndex]
   return points[isReversed ? points.length - 1 : 0]
@@ -22,7 +25,7 @@ function getEndPoint(strokes: Point[][], { strokeIndex, isReversed }: ChainLink)
 }
 
 /** Returns the chains of one link: each stroke in both directions. */
-export function listSingleChains(strokeIndexes: number[]): StrokeChain[] {
+function listSingleChains(strokeIndexes: number[]): StrokeChain[] {
   return strokeIndexes.flatMap((strokeIndex) =>
     [false, true].map((isReversed) => ({ links: [{ strokeIndex, isReversed }], gapLength: 0 })),
   )
@@ -62,6 +65,17 @@ export function createChainPath(strokes: Point[][], links: ChainLink[]): StrokeP
       isReversed ? [...strokes[strokeIndex]].reverse() : strokes[strokeIndex],
     ),
   )
+}
+
+/** Returns the part of the chain's ink that each link covers. The gaps do not count. */
+export function getLinkSpans(links: ChainLink[], strokeLengths: number[]): Span[] {
+  const totalLength = links.reduce((sum, { strokeIndex }) => sum + strokeLengths[strokeIndex], 0)
+  let end = 0
+  return links.map(({ strokeIndex }) => {
+    const start = end
+    end += strokeLengths[strokeIndex] / totalLength
+    return { start, end }
+  })
 }
 
 /** Returns a bit set with one bit for each stroke index in `links`. */

@@ -65,3 +65,13 @@ export function createStrokePath(points: Point[]): StrokePath {
   }
   return { samples, outline, center, meanSquare, length: getArcLength(points) }
 }
+
+function reverseSamples(samples: PathSample[]): PathSample[] {
+  return samples
+    .map(({ x, y, directionX, directionY }) => ({ x, y, directionX: -directionX, directionY: -directionY }))
+    .reverse()
+}
+
+export function reversePath(path: StrokePath): StrokePath {
+  return { ...path, samples: reverseSamples(path.samples), outline: reverseSamples(path.outline) }
+}

@@ -1,9 +1,9 @@
 import type { PathSample } from './strokePath'
 
 /** A sample may match one this many indexes away, which absorbs a beginner's proportions within a stroke. */
-const BAND_RADIUS = 5
+const BAND_RADIUS = 7
 /** Travelling at a right angle to the reference costs as much as this distance, in drawing sizes. */
-export const DIRECTION_COST = 0.2
+export const DIRECTION_COST = 0.18
 /** Each step that advances only one of the paths costs this much more, so that stretching is not free. */
 const STRETCH_COST = 0.02
 
