@@ -8,6 +8,7 @@ import {
   achievementsSchema,
   attemptsSchema,
   dailyHistorySchema,
+  encodeFlashcardRound,
   flashcardRoundsSchema,
   gameStatsSchema,
   letterStatsSchema,
@@ -97,6 +98,7 @@ function createLogEntity<Item extends DatedRecord>(
   getKey: (localDate: LocalDate) => string,
   schema: z.ZodType<Item[]>,
   selectRecords: (data: PersistedData) => Item[],
+  encodeRecord: (record: Item) => unknown = (record) => record,
 ): Entity<Item[]> {
   return {
     keyPrefix,
@@ -106,7 +108,9 @@ function createLogEntity<Item extends DatedRecord>(
         getKey(localDate),
       ),
     getData: (data, key, storedRecords = []) =>
-      storedRecords.concat(filterByPeriod(selectRecords(data), key.slice(keyPrefix.length))),
+      storedRecords
+        .concat(filterByPeriod(selectRecords(data), key.slice(keyPrefix.length)))
+        .map(encodeRecord),
     mergeValue: (data) => data,
   }
 }
@@ -126,6 +130,7 @@ const ENTITIES: Entity<unknown>[] = [
     getFlashcardRoundsKey,
     flashcardRoundsSchema,
     (data) => data.flashcardRounds,
+    encodeFlashcardRound,
   ),
 ]
 
