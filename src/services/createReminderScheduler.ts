@@ -1,4 +1,15 @@
-import * as Notifications from 'expo-notifications'
+import {
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications'
 import { Platform } from 'react-native'
 import type { LocalDate } from '@/domain/localDate'
 import type { NotificationPermission, ReminderScheduler } from './services'
@@ -11,14 +22,14 @@ const getIdentifier = (localDate: LocalDate) => `reminder-${localDate}`
 /** Creates the channel, or renames it after a language change. */
 async function putChannel(name: string) {
   if (Platform.OS !== 'android') return
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await setNotificationChannelAsync(CHANNEL_ID, {
     name,
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
   })
 }
 
 async function getPermission(): Promise<NotificationPermission> {
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync()
+  const { status, canAskAgain } = await getPermissionsAsync()
   if (status === 'granted') return 'granted'
   // Android 13 and later report a permission that was never requested as denied.
   return canAskAgain ? 'undetermined' : 'denied'
@@ -26,7 +37,7 @@ async function getPermission(): Promise<NotificationPermission> {
 
 export function createReminderScheduler(): ReminderScheduler {
   // With the app open, a banner would cover the writing pad.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: false,
       shouldShowList: true,
@@ -40,7 +51,7 @@ export function createReminderScheduler(): ReminderScheduler {
 
     async requestPermission(channelName) {
       await putChannel(channelName)
-      const { status } = await Notifications.requestPermissionsAsync({
+      const { status } = await requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },
       })
       return status === 'granted' ? 'granted' : 'denied'
@@ -49,11 +60,11 @@ export function createReminderScheduler(): ReminderScheduler {
     async scheduleWeekly(weekday, time, letterId, { localDate, triggerAt, title, body, channelName }) {
       if ((await getPermission()) !== 'granted') return 'denied'
       await putChannel(channelName)
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: getIdentifier(localDate),
         content: { title, body, sound: true, data: { weekday, time, letterId } },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           date: triggerAt,
           channelId: CHANNEL_ID,
         },
@@ -62,11 +73,11 @@ export function createReminderScheduler(): ReminderScheduler {
     },
 
     async cancel(date) {
-      await Notifications.cancelScheduledNotificationAsync(getIdentifier(date))
+      await cancelScheduledNotificationAsync(getIdentifier(date))
       // The reminder may have been delivered already.
-      await Notifications.dismissNotificationAsync(getIdentifier(date))
+      await dismissNotificationAsync(getIdentifier(date))
     },
 
-    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    cancelAll: () => cancelAllScheduledNotificationsAsync(),
   }
 }

@@ -1,6 +1,10 @@
 import Constants from 'expo-constants'
 import { getLocales } from 'expo-localization'
-import * as Notifications from 'expo-notifications'
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+} from 'expo-notifications'
 import { AccessibilityInfo, AppState, Linking } from 'react-native'
 import type { OperatingSystem } from './services'
 
@@ -20,13 +24,13 @@ export const deviceSystem: OperatingSystem = {
   addReminderTapListener(listener) {
     function handleTap() {
       // A response that stays stored would be reported again to the next listener.
-      Notifications.clearLastNotificationResponse()
+      clearLastNotificationResponse()
       listener()
     }
 
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleTap)
+    const subscription = addNotificationResponseReceivedListener(handleTap)
     // A tap that launches the app arrives before any listener exists.
-    if (Notifications.getLastNotificationResponse()) handleTap()
+    if (getLastNotificationResponse()) handleTap()
     return () => subscription.remove()
   },
 }
