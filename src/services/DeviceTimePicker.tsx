@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { format } from 'date-fns/format'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
@@ -7,9 +6,10 @@ import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
 import type { TimePickerProps } from './services'
 
-/** The picker needs a full date. No zone changes its offset on this one, so every time exists. */
-const parseTime = (time: string) => new Date(`2020-01-15T${time}:00`)
-const formatTime = (date: Date) => format(date, 'HH:mm')
+// The picker needs a full date. In UTC every time exists, and a change of the device's zone has no effect.
+const PICKER_TIME_ZONE = 'UTC'
+const parseTime = (time: string) => new Date(`2020-01-15T${time}:00Z`)
+const formatTime = (date: Date) => date.toISOString().slice(11, 16)
 
 /** Opens the dialog once: opening it again on a later render would discard the selection. */
 function AndroidTimeDialog({ time, onConfirm, onCancel }: TimePickerProps) {
@@ -17,6 +17,7 @@ function AndroidTimeDialog({ time, onConfirm, onCancel }: TimePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'time',
+      timeZoneName: PICKER_TIME_ZONE,
       value: parseTime(time),
       positiveButton: { label: t('common.done') },
       negativeButton: { label: t('common.cancel') },
@@ -42,6 +43,7 @@ function IosTimeSheet({ time, title, onConfirm, onCancel }: TimePickerProps) {
       <DateTimePicker
         mode="time"
         display="spinner"
+        timeZoneName={PICKER_TIME_ZONE}
         accessibilityLabel={title}
         value={selectedDate}
         onValueChange={(_event, date) => setSelectedDate(date)}

@@ -60,7 +60,7 @@ export type ReminderScheduler = {
 
 export type WidgetPublisher = {
   /** Replaces the widgets' content with one snapshot per date, ascending from today. Throws on failure. */
-  publishSnapshots(snapshots: WidgetSnapshot[]): void
+  publishSnapshots(snapshots: WidgetSnapshot[], timeZone: string): void
 }
 
 export type OperatingSystem = {

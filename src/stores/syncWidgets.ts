@@ -33,17 +33,16 @@ export function syncWidgets(store: LearnerStore, { clock, widgets, system, logge
   let timer: ReturnType<typeof setTimeout>
 
   function publishSnapshots() {
-    const { progress, settings, today } = store.getState()
+    const { progress, settings, today, timeZone } = store.getState()
     try {
-      widgets.publishSnapshots(
-        createWidgetSnapshots({
-          dailyHistory: progress.dailyHistory,
-          dailyGoal: settings.dailyGoal,
-          today,
-          now: clock.getNow(),
-          createLabels: (values) => translateLabels(values, settings.language),
-        }),
-      )
+      const snapshots = createWidgetSnapshots({
+        dailyHistory: progress.dailyHistory,
+        dailyGoal: settings.dailyGoal,
+        today,
+        now: clock.getNow(),
+        createLabels: (values) => translateLabels(values, settings.language),
+      })
+      widgets.publishSnapshots(snapshots, timeZone)
     } catch (error) {
       logger.logError('Publishing the widget snapshots failed', error)
     }

@@ -1,5 +1,5 @@
 // The native build bundles this directory on its own to embed the layouts, and resolves only relative
-// imports there. An `@/` import is safe only for types.
+// imports there. An `@/` import is empty in that bundle, so no code at module scope may use one.
 import type { WidgetSnapshot } from '@/domain/widgetSnapshot'
 import { THEMES, type Theme } from '../theme/tokens'
 
