@@ -8,7 +8,9 @@ const REVERSED_COST = 0.015
 /** Breaks the tie between similar strokes in favour of the right order. */
 export const ORDER_COST = 0.005
 /** For each stroke left out. */
-export const MISSING_COST = 0.025
+const MISSING_COST = 0.025
+/** Times the share of unpaired ink, which is more likely a misshapen stroke than a sign that one is missing. */
+const SUBSTITUTION_COST = 0.15
 /** For each lift left out. */
 const JOINED_COST = 0.03
 /** For each surplus lift. Low, because a stray mark seldom starts just where a stroke ended. */
@@ -21,6 +23,10 @@ const DISCONTINUITY_COST = 0.025
 const EXTRA_COST = 0.01
 /** Unmatched ink costs as much as badly fitting ink, or discarding strokes would always improve the fit. */
 const EXTRA_INK_COST = 0.25
+
+export function getMissingCost(missingCount: number, unpairedWeight: number): number {
+  return missingCount * (MISSING_COST + SUBSTITUTION_COST * unpairedWeight)
+}
 
 export function getExtraCost(stroke: InkGroup): number {
   return EXTRA_COST + EXTRA_INK_COST * stroke.weight

@@ -3,6 +3,8 @@ import type { Finding, ShapeDeviation } from './finding'
 
 /** A stroke that earns at least this similarity did not lose enough to mention. */
 const GOOD_SIMILARITY = 0.8
+/** A stroke that moves the score's box makes the others lose as much. Within this, the largest deviation wins. */
+const SIMILARITY_TIE_MARGIN = 0.1
 /** A smaller deviation, as a fraction of the drawing's size, is hard to see on the overlay. */
 const MIN_DEVIATION = 0.03
 /** Lengthening one end shifts the centre by half as much; a weight above 0.5 names the length instead. */
@@ -31,10 +33,18 @@ export function findShapeHint(
   alignment: Transform,
   size: number,
 ): Finding | undefined {
-  const strokeIndex = similarities.indexOf(Math.min(...similarities))
-  if (similarities[strokeIndex] >= GOOD_SIMILARITY) return undefined
-  const [deviation, distance] = measureDeviations(pairs[strokeIndex], alignment).sort(
-    (a, b) => b[1] - a[1],
-  )[0]
-  return distance >= MIN_DEVIATION * size ? { kind: 'shape', strokeIndex, deviation } : undefined
+  const lowestSimilarity = Math.min(...similarities)
+  if (lowestSimilarity >= GOOD_SIMILARITY) return undefined
+  const [largest] = pairs
+    .flatMap((pair, strokeIndex) =>
+      measureDeviations(pair, alignment).map(([deviation, distance]) => ({
+        strokeIndex,
+        deviation,
+        distance,
+      })),
+    )
+    .filter(({ strokeIndex }) => similarities[strokeIndex] <= lowestSimilarity + SIMILARITY_TIE_MARGIN)
+    .sort((a, b) => b.distance - a.distance)
+  if (largest.distance < MIN_DEVIATION * size) return undefined
+  return { kind: 'shape', strokeIndex: largest.strokeIndex, deviation: largest.deviation }
 }

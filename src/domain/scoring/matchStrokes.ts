@@ -11,7 +11,7 @@ const MAX_ESTIMATE_MARGIN = 0.06
 /** Per pad side of displacement. Position on the pad tells which of two similar strokes is missing. */
 const DISPLACEMENT_COST = 0.2
 /** Per unit of the logarithm of the scale. Size on the pad does the same. */
-const RESIZE_COST = 0.03
+const RESIZE_COST = 0.1
 /** Ink with a higher mean fit cost does not resemble the strokes it is paired with. */
 const MAX_MEAN_FIT_COST = 0.2
 /** Times the squared share of unpaired ink: a stray mark hardly counts, but half of the ink does. */

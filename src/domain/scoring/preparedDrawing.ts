@@ -20,7 +20,7 @@ const MIN_PIECE_LENGTH = 0.08
 /** Only this many ways to connect pieces are tried, those with the smallest gaps. */
 const MAX_SPLIT_COUNT = 16
 /** Weights grow with this power of length, so that a dot counts less than a long stroke but still counts. */
-const WEIGHT_EXPONENT = 0.5
+const WEIGHT_EXPONENT = 0.6
 
 /** Drawn ink that may stand for one reference stroke: a whole stroke, or several pieces end to end. */
 export type InkGroup = {

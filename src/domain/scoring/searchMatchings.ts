@@ -1,6 +1,6 @@
 import type { Letter } from '../letters'
 import { addSums, EMPTY_SUMS, type PairSums } from './alignment'
-import { getExtraCost, MISSING_COST, ORDER_COST } from './faultCosts'
+import { getExtraCost, getMissingCost, ORDER_COST } from './faultCosts'
 import { estimateFitCost } from './fitCost'
 import { listPairings, type Pairing } from './pairings'
 import type { PreparedDrawing } from './preparedDrawing'
@@ -82,6 +82,11 @@ export function searchMatchings(drawing: PreparedDrawing, letter: Letter): Match
   return sortByEstimate(
     matchings
       .filter(({ pairings }) => pairings.length > 0)
-      .map((matching) => addFaultCost(matching, MISSING_COST * countMissingStrokes(matching, letter))),
+      .map((matching) =>
+        addFaultCost(
+          matching,
+          getMissingCost(countMissingStrokes(matching, letter), 1 - matching.sums.weight),
+        ),
+      ),
   )
 }

@@ -4,8 +4,6 @@ import type { PathSample } from './strokePath'
 const BAND_RADIUS = 7
 /** Travelling at a right angle to the reference costs as much as this distance, in drawing sizes. */
 export const DIRECTION_COST = 0.18
-/** Each step that advances only one of the paths costs this much more, so that stretching is not free. */
-const STRETCH_COST = 0.02
 
 /**
  * Returns the mean cost per sample of the cheapest monotonic matching of two equally long paths (dynamic
@@ -31,7 +29,8 @@ export function getWarpDistance(drawn: PathSample[], reference: PathSample[], si
         Math.sqrt(deltaX * deltaX + deltaY * deltaY) / size +
         DIRECTION_COST * (1 - directionX * sample.directionX - directionY * sample.directionY)
       const above = costs[column + 1]
-      const stretched = (above < left ? above : left) + STRETCH_COST
+      // Comparisons are several times faster than Math.min in an interpreter.
+      const stretched = above < left ? above : left
       left = cost + (diagonal < stretched ? diagonal : stretched)
       costs[column + 1] = left
       diagonal = above
