@@ -1,6 +1,6 @@
 import { unlockAchievements } from '@/domain/achievements'
+import type { DailyProgress } from '@/domain/dailyProgress'
 import { applyGoalToLatestRow, EMPTY_PROGRESS, recordGoal } from '@/domain/progress'
-import type { Settings } from '@/domain/settings'
 import type { Services, Unsubscribe } from '@/services/services'
 import type { LearnerStore, ReadProblem } from '../learnerState'
 import { queueToast } from '../queueToast'
@@ -10,12 +10,6 @@ import { DAILY_PROGRESS_PREFIX, KEY_PREFIX, listCurrentKeys, SETTINGS_KEY } from
 
 const PROBLEMS_BY_SEVERITY: ReadProblem[] = ['newerFormat', 'corrupt', 'unavailable']
 const NO_PRACTICE = { progress: EMPTY_PROGRESS, attempts: [], flashcardRounds: [] }
-
-/** Stands in for unreadable settings. Their owner is an existing learner, whose goal the history shows. */
-function inferSettings({ settings, progress: { dailyHistory } }: PersistedData): Settings {
-  const dailyGoal = dailyHistory[dailyHistory.length - 1]?.goalAtThatDay ?? settings.dailyGoal
-  return { ...settings, dailyGoal, onboarded: true }
-}
 
 /**
  * Keeps storage in step with `store` by one rule: a key is written only after it has been read and
@@ -27,6 +21,7 @@ export function createPersistence(store: LearnerStore, services: Services) {
   const dirtyKeys = new Set<string>()
   /** The state up to which changes are in `dirtyKeys` or in storage. */
   let trackedData: PersistedData = store.getState()
+  /** What stands in for unread settings. A setting that differs from it is the learner's choice. */
   let fallbackSettings = trackedData.settings
   let hasListedKeys = false
   let lastTask: Promise<unknown> = Promise.resolve()
@@ -69,8 +64,19 @@ export function createPersistence(store: LearnerStore, services: Services) {
     return PROBLEMS_BY_SEVERITY.find((problem) => problems.includes(problem)) ?? null
   }
 
+  /** Unreadable settings belong to an existing learner, whose goal the latest row shows. */
+  function inferSettings(data: PersistedData): PersistedData {
+    const { settings, progress } = data
+    const hasChosenGoal = settings.dailyGoal !== fallbackSettings.dailyGoal
+    if (hasChosenGoal) return data
+    const latestRow: DailyProgress | undefined = progress.dailyHistory[progress.dailyHistory.length - 1]
+    const inferred = { dailyGoal: latestRow?.goalAtThatDay ?? settings.dailyGoal, onboarded: true }
+    fallbackSettings = { ...fallbackSettings, ...inferred }
+    return { ...data, settings: { ...settings, ...inferred } }
+  }
+
   function mergeReadings(newReadings: [string, KeyReading][]) {
-    const { isLoaded, today, settings, progress, attempts, flashcardRounds } = store.getState()
+    const { today, settings, progress, attempts, flashcardRounds } = store.getState()
     let data: PersistedData = { settings, progress, attempts, flashcardRounds }
     const readProblem = getReadProblem(newReadings)
     trackChanges(data)
@@ -80,10 +86,7 @@ export function createPersistence(store: LearnerStore, services: Services) {
       // Replacing a corrupt value keeps the next launch from reporting it again.
       if (reading.problem === 'corrupt') dirtyKeys.add(key)
     }
-    if (!isLoaded && readings.get(SETTINGS_KEY)?.problem) {
-      fallbackSettings = inferSettings(data)
-      data = { ...data, settings: fallbackSettings }
-    }
+    if (newReadings.some(([key, { problem }]) => key === SETTINGS_KEY && problem)) data = inferSettings(data)
     trackedData = data
 
     // A lost key or an interrupted write can leave the goal or a badge behind the totals. No toast is due.

@@ -115,6 +115,13 @@ describe('with unread settings', () => {
     expect(app.state.settings.dailyGoal).toBe(25)
   })
 
+  test('a history that loads before the settings keeps the goal of today', async () => {
+    const { app } = await restartWithFailure(failEveryRead)
+    app.shouldFail = failReadOf('nazori:settings')
+    await app.resume()
+    expect(app.getTodayRow()).toMatchObject({ attemptsCount: 2, goalAtThatDay: 25 })
+  })
+
   test('the stored choices return, except one changed meanwhile', async () => {
     const { app, storedSettings } = await restartWithFailure(failReadOf('nazori:settings'))
     app.actions.updateSettings({ theme: 'light' })
