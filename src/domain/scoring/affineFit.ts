@@ -13,7 +13,7 @@ export type AffineFit = {
   yy: number
   referenceCenter: Point
   drawnCenter: Point
-  /** The amount of stretch, slant and rotation. It is 0 for uniform scaling. */
+  /** The squared difference from uniform scaling: small for a slant, large for a curve flattened to a line. */
   distortion: number
 }
 
@@ -59,7 +59,8 @@ export function fitAffine(pairs: PathPair[]): AffineFit {
   const xy = (products.uy * products.xx - products.ux * products.xy) / determinant
   const yx = (products.vx * products.yy - products.vy * products.xy) / determinant
   const yy = (products.vy * products.xx - products.vx * products.xy) / determinant
-  return { xx, xy, yx, yy, referenceCenter, drawnCenter, distortion: Math.hypot(xx - yy, xy, yx) / scale }
+  const distortion = ((xx - scale) ** 2 + xy ** 2 + yx ** 2 + (yy - scale) ** 2) / scale ** 2
+  return { xx, xy, yx, yy, referenceCenter, drawnCenter, distortion }
 }
 
 export function transformSamples(samples: PathSample[], fit: AffineFit): PathSample[] {

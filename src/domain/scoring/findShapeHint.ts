@@ -3,19 +3,21 @@ import type { Finding, ShapeDeviation } from './finding'
 
 /** A stroke that earns at least this similarity did not lose enough to mention. */
 const GOOD_SIMILARITY = 0.8
-/** A stroke that moves the score's box makes the others lose as much. Within this, the largest deviation wins. */
-const SIMILARITY_TIE_MARGIN = 0.1
 /** A smaller deviation, as a fraction of the drawing's size, is hard to see on the overlay. */
-const MIN_DEVIATION = 0.03
+const MIN_DEVIATION = 0.055
+/** A stroke within this fraction of its reference length looks neither short nor long. */
+const MIN_LENGTH_CHANGE = 0.15
 /** Lengthening one end shifts the centre by half as much; a weight above 0.5 names the length instead. */
 const LENGTH_WEIGHT = 0.6
 
-/** Returns how far the drawn stroke deviates in each way, as a distance on the pad. */
-function measureDeviations({ drawn, reference }: PathPair, { scale, offset }: Transform) {
+/** Returns the way in which the drawn stroke differs most from the aligned reference, if that is visible. */
+function findDeviation({ drawn, reference }: PathPair, { scale, offset }: Transform, size: number) {
   const shiftX = drawn.center.x - (reference.center.x * scale + offset.x)
   const shiftY = drawn.center.y - (reference.center.y * scale + offset.y)
-  const growth = LENGTH_WEIGHT * (drawn.length - reference.length * scale)
-  const deviations: [ShapeDeviation, number][] = [
+  const lengthChange = drawn.length - reference.length * scale
+  const isLengthVisible = Math.abs(lengthChange) >= MIN_LENGTH_CHANGE * reference.length * scale
+  const growth = isLengthVisible ? LENGTH_WEIGHT * lengthChange : 0
+  const distances: [ShapeDeviation, number][] = [
     ['short', -growth],
     ['long', growth],
     ['high', -shiftY],
@@ -23,28 +25,27 @@ function measureDeviations({ drawn, reference }: PathPair, { scale, offset }: Tr
     ['left', -shiftX],
     ['right', shiftX],
   ]
-  return deviations
+  const [deviation, distance] = distances.sort((a, b) => b[1] - a[1])[0]
+  return distance >= MIN_DEVIATION * size ? deviation : undefined
 }
 
-/** `pairs` and `similarities` are those of a faultless drawing, in stroke order. */
+/**
+ * Returns the stroke that lost most among those that visibly deviate. A well-placed stroke can lose more,
+ * because a misplaced one moves the score's box. `pairs` and `similarities` are in stroke order.
+ */
 export function findShapeHint(
   pairs: PathPair[],
   similarities: number[],
   alignment: Transform,
   size: number,
 ): Finding | undefined {
-  const lowestSimilarity = Math.min(...similarities)
-  if (lowestSimilarity >= GOOD_SIMILARITY) return undefined
-  const [largest] = pairs
-    .flatMap((pair, strokeIndex) =>
-      measureDeviations(pair, alignment).map(([deviation, distance]) => ({
-        strokeIndex,
-        deviation,
-        distance,
-      })),
-    )
-    .filter(({ strokeIndex }) => similarities[strokeIndex] <= lowestSimilarity + SIMILARITY_TIE_MARGIN)
-    .sort((a, b) => b.distance - a.distance)
-  if (largest.distance < MIN_DEVIATION * size) return undefined
-  return { kind: 'shape', strokeIndex: largest.strokeIndex, deviation: largest.deviation }
+  const losingIndexes = pairs
+    .map((_, index) => index)
+    .filter((index) => similarities[index] < GOOD_SIMILARITY)
+    .sort((a, b) => similarities[a] - similarities[b])
+  for (const strokeIndex of losingIndexes) {
+    const deviation = findDeviation(pairs[strokeIndex], alignment, size)
+    if (deviation) return { kind: 'shape', strokeIndex, deviation }
+  }
+  return undefined
 }

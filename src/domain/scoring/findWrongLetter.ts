@@ -2,13 +2,14 @@ import { LETTERS_BY_SCRIPT, type Letter } from '../letters'
 import { findLookAlikePair } from '../lookAlikes'
 import { getPairSums, sumPairs, type PathPair } from './alignment'
 import { estimateFitCost, getFitCost } from './fitCost'
+import { lacksBend } from './lacksBend'
 import { getStrokeForms } from './letterTemplate'
 import type { PreparedDrawing } from './preparedDrawing'
 
 /** Only this many letters, those with the best estimates, get the exact fit. */
 const MAX_LETTER_FIT_COUNT = 3
 /** A drawing that fits the expected letter this well is not clearly another letter. */
-const MIN_EXPECTED_COST = 0.04
+const MIN_EXPECTED_COST = 0.05
 /** A usual look-alike is named when its cost is below `maxCost` and below `maxRatio` of the expected one. */
 const LOOK_ALIKE_LIMITS = { maxCost: 0.18, maxRatio: 0.9 }
 /** Any other letter is a less likely mistake, so it needs clearer evidence. */
@@ -33,6 +34,7 @@ function fitOtherLetters(drawing: PreparedDrawing, expected: Letter): LetterFit[
       const pairs = pairInOrder(drawing, letter)
       return { letter, pairs, estimatedCost: estimateFitCost(sumPairs(pairs), drawing.size) }
     })
+    .filter(({ letter, pairs }) => !lacksBend(pairs, letter))
     .sort((a, b) => a.estimatedCost - b.estimatedCost)
     .slice(0, MAX_LETTER_FIT_COUNT)
     .map(({ letter, pairs }) => ({ letter, cost: getFitCost(pairs, drawing.size) }))

@@ -3,7 +3,7 @@ import { getAlignmentError, type PairSums, type PathPair } from './alignment'
 import { DIRECTION_COST, getWarpDistance } from './warpDistance'
 
 /** Per unit of distortion. Proportion and slant are all that separate pairs such as ク and ワ. */
-const DISTORTION_COST = 0.02
+const DISTORTION_COST = 0.06
 /** The estimate has no warping and no stretching, and is higher than the fit cost by about this factor. */
 const ESTIMATE_RATIO = 1.5
 

@@ -1,11 +1,12 @@
 import type { Letter } from '../letters'
 import { getAlignment } from './alignment'
 import { getFitCost } from './fitCost'
+import { lacksBend } from './lacksBend'
 import type { PreparedDrawing } from './preparedDrawing'
 import { countMissingStrokes, searchMatchings, type Matching } from './searchMatchings'
 
 /** At most this many matchings get the exact fit, which is the slowest step. */
-const MAX_FIT_COUNT = 6
+const MAX_FIT_COUNT = 4
 /** A matching estimated to cost this much more than the best one does not win on the exact fit. */
 const MAX_ESTIMATE_MARGIN = 0.06
 /** Per pad side of displacement. Position on the pad tells which of two similar strokes is missing. */
@@ -15,7 +16,7 @@ const RESIZE_COST = 0.1
 /** Ink with a higher mean fit cost does not resemble the strokes it is paired with. */
 const MAX_MEAN_FIT_COST = 0.2
 /** Times the squared share of unpaired ink: a stray mark hardly counts, but half of the ink does. */
-const UNPAIRED_INK_COST = 0.35
+const UNPAIRED_INK_COST = 0.3
 
 export type FittedMatching = Matching & { fitCost: number; cost: number }
 
@@ -30,7 +31,9 @@ function getPlacementCost(matching: Matching, letter: Letter): number {
 
 /** Returns the cheapest explanation of `drawing` as `letter`, or undefined when no stroke pairs up. */
 export function matchStrokes(drawing: PreparedDrawing, letter: Letter): FittedMatching | undefined {
-  const matchings = searchMatchings(drawing, letter).slice(0, MAX_FIT_COUNT)
+  const matchings = searchMatchings(drawing, letter)
+    .filter(({ pairings }) => !lacksBend(pairings, letter))
+    .slice(0, MAX_FIT_COUNT)
   return matchings
     .filter(({ estimatedCost }) => estimatedCost <= matchings[0].estimatedCost + MAX_ESTIMATE_MARGIN)
     .map((matching) => {

@@ -6,6 +6,8 @@ import type { InkGroup, PreparedDrawing } from './preparedDrawing'
 
 /** Paths whose directions agree less than this (the mean cosine of their angle) are never paired. */
 const MIN_DIRECTION_AGREEMENT = 0.1
+/** Pieces stand for at most this many joined strokes, which covers one lift at the wrong corner. */
+const MAX_SPLIT_JOIN_COUNT = 2
 
 /** The assumption that a group of drawn ink stands for a variant of the reference strokes. */
 export type Pairing = PathPair & { group: InkGroup; variant: ReferenceVariant; faultCost: number }
@@ -25,9 +27,10 @@ function listGroupPairings(group: InkGroup, variants: ReferenceVariant[]): Pairi
 export function listPairings(drawing: PreparedDrawing, letter: Letter): Pairing[][] {
   const variants = getReferenceVariants(letter)
   const pairings = drawing.strokes.map((stroke) => listGroupPairings(stroke, variants))
+  const splitVariants = variants.filter(({ links }) => links.length <= MAX_SPLIT_JOIN_COUNT)
   for (const split of drawing.splits) {
     const firstIndex = Math.min(...split.links.map((link) => link.strokeIndex))
-    pairings[firstIndex].push(...listGroupPairings(split, variants))
+    pairings[firstIndex].push(...listGroupPairings(split, splitVariants))
   }
   return pairings
 }

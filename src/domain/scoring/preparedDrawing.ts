@@ -18,7 +18,7 @@ const MAX_SPLIT_GAP = 0.7
 /** A mark shorter than this fraction of the drawing's size is not a piece of a longer stroke. */
 const MIN_PIECE_LENGTH = 0.08
 /** Only this many ways to connect pieces are tried, those with the smallest gaps. */
-const MAX_SPLIT_COUNT = 16
+const MAX_SPLIT_COUNT = 12
 /** Weights grow with this power of length, so that a dot counts less than a long stroke but still counts. */
 const WEIGHT_EXPONENT = 0.6
 

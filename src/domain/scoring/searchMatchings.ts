@@ -6,7 +6,7 @@ import { listPairings, type Pairing } from './pairings'
 import type { PreparedDrawing } from './preparedDrawing'
 
 /** The number of partial matchings kept after each drawn stroke. It bounds the time of the search. */
-const BEAM_WIDTH = 16
+const BEAM_WIDTH = 24
 
 /** One explanation of the drawing. Drawn strokes in no pairing are extra, and reference strokes missing. */
 export type Matching = {

@@ -1,7 +1,7 @@
 import type { PathSample } from './strokePath'
 
 /** A sample may match one this many indexes away, which absorbs a beginner's proportions within a stroke. */
-const BAND_RADIUS = 7
+const BAND_RADIUS = 6
 /** Travelling at a right angle to the reference costs as much as this distance, in drawing sizes. */
 export const DIRECTION_COST = 0.18
 

@@ -49,6 +49,15 @@ describe('wrongLetter', () => {
 })
 
 describe('unrecognized', () => {
+  test.each(['hira_ku', 'hira_shi', 'hira_no'])(
+    'is reported for a straight line in place of %s',
+    (letterId) => {
+      expect(getFindings([createStroke([0.5, 0.1], [0.5, 0.9])], letterId)).toEqual([
+        { kind: 'unrecognized' },
+      ])
+    },
+  )
+
   test.each([
     ['a scribble', [SCRIBBLE]],
     ['several scribbles', [SCRIBBLE, reverseStroke(SCRIBBLE), SCRIBBLE]],
