@@ -8,8 +8,8 @@ export type Finding =
   | { kind: 'unrecognized' }
   /** This reference stroke was left out. */
   | { kind: 'missing'; strokeIndex: number }
-  /** This reference stroke and the next were drawn without lifting. */
-  | { kind: 'joined'; strokeIndex: number }
+  /** This reference stroke and the next (or `laterStrokeIndex`, as in ヲ) were drawn without lifting. */
+  | { kind: 'joined'; strokeIndex: number; laterStrokeIndex?: number }
   /** This reference stroke was drawn in several pieces. */
   | { kind: 'split'; strokeIndex: number }
   /** This drawn stroke belongs to nothing. */

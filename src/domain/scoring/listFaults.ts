@@ -2,14 +2,23 @@ import type { Letter } from '../letters'
 import type { Finding } from './finding'
 import type { Pairing } from './pairings'
 
-type StrokeFaultKind = 'missing' | 'joined' | 'split' | 'extra' | 'reversed'
+type StrokeFaultKind = 'missing' | 'split' | 'extra' | 'reversed'
 
 function sortAscending(indexes: number[]): number[] {
   return [...indexes].sort((a, b) => a - b)
 }
 
 function createFindings(kind: StrokeFaultKind, strokeIndexes: number[]): Finding[] {
-  return sortAscending([...new Set(strokeIndexes)]).map((strokeIndex) => ({ kind, strokeIndex }))
+  return sortAscending(strokeIndexes).map((strokeIndex) => ({ kind, strokeIndex }))
+}
+
+/** Returns a fault when one drawn stroke stands for both `strokeIndex` and a later reference stroke. */
+function findJoinedFault(strokeMatches: number[][], strokeIndex: number): Finding | undefined {
+  const partnerIndexes = strokeMatches.filter((indexes) => indexes.includes(strokeIndex)).flat()
+  const laterStrokeIndex = sortAscending(partnerIndexes).find((index) => index > strokeIndex)
+  if (laterStrokeIndex === undefined) return undefined
+  const isNext = laterStrokeIndex === strokeIndex + 1
+  return isNext ? { kind: 'joined', strokeIndex } : { kind: 'joined', strokeIndex, laterStrokeIndex }
 }
 
 /** Missing strokes, extra strokes and the later pieces of a split stroke are not faults of order. */
@@ -27,8 +36,6 @@ export function listFaults(pairings: Pairing[], strokeMatches: number[][], lette
   const referenceIndexes = letter.strokes.map(({ index }) => index)
   const countPieces = (index: number) => strokeMatches.filter((indexes) => indexes.includes(index)).length
   const missingIndexes = referenceIndexes.filter((index) => countPieces(index) === 0)
-  // Of the strokes drawn without lifting, each but the highest is joined to a later one.
-  const joinedIndexes = strokeMatches.flatMap((indexes) => sortAscending(indexes).slice(0, -1))
   const splitIndexes = referenceIndexes.filter((index) => countPieces(index) > 1)
   const extraIndexes = strokeMatches.flatMap((indexes, index) => (indexes.length === 0 ? [index] : []))
   const reversedIndexes = pairings
@@ -36,7 +43,7 @@ export function listFaults(pairings: Pairing[], strokeMatches: number[][], lette
     .map((link) => link.strokeIndex)
   return [
     ...createFindings('missing', missingIndexes),
-    ...createFindings('joined', joinedIndexes),
+    ...referenceIndexes.flatMap((index) => findJoinedFault(strokeMatches, index) ?? []),
     ...createFindings('split', splitIndexes),
     ...createFindings('extra', extraIndexes),
     ...listOrderFaults(strokeMatches),

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { getBoundingBox, type Point } from '@/domain/geometry'
 import { getLetter, getReferenceStrokes, type Letter } from '@/domain/letters'
 import { analyzeDrawing, type DrawingAnalysis } from '@/domain/scoring/diagnoseDrawing'

@@ -97,6 +97,7 @@ describe('joined', () => {
     expect(getFindings([[...top, ...sweep], middle], 'kata_wo')[0]).toEqual({
       kind: 'joined',
       strokeIndex: 0,
+      laterStrokeIndex: 2,
     })
   })
 })

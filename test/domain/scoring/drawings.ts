@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { resampleStroke, type Point } from '@/domain/geometry'
 import { getLetter, getReferenceStrokes, LETTERS } from '@/domain/letters'
 import type { Random } from '@/domain/random'

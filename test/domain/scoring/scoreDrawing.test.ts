@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { resampleStroke } from '@/domain/geometry'
 import { getLetter, getReferenceStrokes, LETTERS } from '@/domain/letters'
 import { PASSING_SCORE } from '@/domain/letterStats'
