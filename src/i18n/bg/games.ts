@@ -1,0 +1,52 @@
+export const games = {
+  round: {
+    position: '{{number}} от {{total}}',
+    complete: 'Край на рунда',
+    excellent: 'Отлична работа!',
+    average: '{{mode}} · средно {{average}}',
+    today: '{{done}} от {{goal}} днес',
+    earned: '+{{pointCount}} от този рунд',
+    practiceTip: 'Докосни буква, за да я упражниш.',
+    playAgain: 'Играй пак',
+  },
+  listening: {
+    intro: 'Чуй пет букви и напиши всяка от тях. Коя азбука избираш?',
+    soundOff: 'Звукът е изключен, затова ще виждаш как се чете всяка буква.',
+    drawn: '{{drawnCount}} от 46 писани досега',
+    cues: { o: 'Гласната от първия ред', wo: 'Частицата от реда на „w“' },
+  },
+  review: {
+    nothingDrawn: {
+      title: 'Още няма какво да преговаряш',
+      message: 'Всяка написана буква се връща тук след 1, 3 или 7 дни.',
+      action: 'Напиши първата си буква',
+    },
+    nothingDue: {
+      title: 'Всичко е преговорено',
+      message: 'Следващият преговор е на {{date}}.',
+      action: 'Упражнявай още',
+    },
+    nextBatch: 'Още {{count}}',
+    finished: 'Всичко е преговорено. Следващият преговор е на {{date}}.',
+  },
+  flashcards: {
+    glyphToReading: 'Как се чете тази буква?',
+    readingToGlyph: 'Коя буква е „{{reading}}“?',
+    choice: 'Отговор {{number}}, {{glyph}}',
+    rightChoice: '{{reading}}, верният отговор',
+    wrongChoice: '{{reading}}, твоят отговор, грешен',
+    correct: 'Точно така!',
+    incorrect: 'Не съвсем',
+    correctMessage: 'Това е „{{reading}}“.',
+    incorrectMessage: 'Избра „{{chosenReading}}“ вместо „{{reading}}“.',
+    summary: '{{correct}}/{{total}} верни',
+    missed: 'Погледни ги пак',
+    picked: 'избра „{{reading}}“',
+    leave: {
+      title: 'Да прекъснем ли рунда?',
+      message: 'Рундът се брои към целта едва след десетия отговор.',
+      confirm: 'Прекъсни рунда',
+      cancel: 'Продължи играта',
+    },
+  },
+}

@@ -1,0 +1,52 @@
+export const games = {
+  round: {
+    position: '{{number}} of {{total}}',
+    complete: 'Round complete',
+    excellent: 'Excellent work!',
+    average: '{{mode}} · average {{average}}',
+    today: '{{done}} of {{goal}} today',
+    earned: '+{{pointCount}} from this round',
+    practiceTip: 'Tap a letter to practice it.',
+    playAgain: 'Play again',
+  },
+  listening: {
+    intro: 'Hear five letters and write each one. Which alphabet?',
+    soundOff: 'Sound is off, so you’ll see each reading instead.',
+    drawn: '{{drawnCount}} of 46 written so far',
+    cues: { o: 'The plain vowel, from the first row', wo: 'The particle, from the “w” row' },
+  },
+  review: {
+    nothingDrawn: {
+      title: 'Nothing to review yet',
+      message: 'Each letter you write comes back here after 1, 3 or 7 days.',
+      action: 'Write your first letter',
+    },
+    nothingDue: {
+      title: 'Nothing due',
+      message: 'Your next review is on {{date}}.',
+      action: 'Keep practicing',
+    },
+    nextBatch: 'Review {{count}} more',
+    finished: 'Nothing due. Next review on {{date}}.',
+  },
+  flashcards: {
+    glyphToReading: 'How is this read?',
+    readingToGlyph: 'Which one is “{{reading}}”?',
+    choice: 'Choice {{number}}, {{glyph}}',
+    rightChoice: '{{reading}}, the right answer',
+    wrongChoice: '{{reading}}, your answer, wrong',
+    correct: 'That’s right!',
+    incorrect: 'Not quite',
+    correctMessage: 'It’s “{{reading}}”.',
+    incorrectMessage: 'You picked “{{chosenReading}}”, not “{{reading}}”.',
+    summary: '{{correct}}/{{total}} correct',
+    missed: 'Worth another look',
+    picked: 'you picked “{{reading}}”',
+    leave: {
+      title: 'Leave this round?',
+      message: 'A round counts toward your goal only after all 10 answers.',
+      confirm: 'Leave round',
+      cancel: 'Keep playing',
+    },
+  },
+}
