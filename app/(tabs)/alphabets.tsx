@@ -1,0 +1,1 @@
+export { AlphabetsScreen as default } from '@/features/letters/AlphabetsScreen'

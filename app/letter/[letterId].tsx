@@ -1,0 +1,1 @@
+export { LetterDetailScreen as default } from '@/features/letters/LetterDetailScreen'

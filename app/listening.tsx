@@ -1,0 +1,1 @@
+export { ListeningScreen as default } from '@/features/rounds/ListeningScreen'

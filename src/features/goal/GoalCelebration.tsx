@@ -1,0 +1,76 @@
+import { useIsFocused } from 'expo-router'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Chip } from '@/components/Chip'
+import { Confetti } from '@/components/Confetti'
+import { DoubleTapGuard } from '@/components/DoubleTapGuard'
+import { Overlay } from '@/components/Overlay'
+import { ScreenLayout } from '@/components/ScreenLayout'
+import { Stamp } from '@/components/Stamp'
+import { Surface } from '@/components/Surface'
+import { ThemedText } from '@/components/ThemedText'
+import { useAnnouncement, useLearnerActions, useLearnerStore, useServices } from '@/providers/contexts'
+import { selectIsCelebrationDue, selectStreak, selectTodayProgress } from '@/stores/selectors'
+import { useLayout } from '@/theme/useLayout'
+import { WeekStrip } from './WeekStrip'
+
+/** The confetti, haptic and announcement of a met goal. */
+export function CelebrationEffects() {
+  const { t } = useTranslation()
+  const { haptics } = useServices()
+  useAnnouncement(t('goal.reached'))
+  useEffect(() => haptics.playSuccess(), [haptics])
+  return <Confetti />
+}
+
+export function GoalCelebration({ onClose }: { onClose?(): void }) {
+  const { t } = useTranslation()
+  const { isShort } = useLayout()
+  const { markGoalCelebrated } = useLearnerActions()
+  const state = useLearnerStore((current) => current)
+  const { attemptsCount, goalAtThatDay } = selectTodayProgress(state)
+
+  function closeCelebration() {
+    markGoalCelebrated()
+    onClose?.()
+  }
+
+  const footer = (
+    <DoubleTapGuard>
+      <Button label={t('common.continue')} onPress={closeCelebration} />
+    </DoubleTapGuard>
+  )
+  return (
+    <Overlay onClose={closeCelebration}>
+      <ScreenLayout footer={footer}>
+        <View className="grow items-center justify-center gap-3 py-4">
+          <Stamp size={isShort ? 140 : 220} />
+          <ThemedText role="heading" size={32} weight="black" className="text-center">
+            {t('goal.reached')}
+          </ThemedText>
+          <ThemedText color="secondary" className="text-center">
+            {t('goal.reachedMessage', { done: attemptsCount, goal: goalAtThatDay })}
+          </ThemedText>
+          <Surface className="mt-2 w-full max-w-[420px] items-center gap-3 p-4">
+            <Chip
+              icon="fire"
+              tone="orange"
+              label={t('goal.streakLabel', { count: selectStreak(state).current })}
+            />
+            <WeekStrip state={state} />
+          </Surface>
+        </View>
+      </ScreenLayout>
+      <CelebrationEffects />
+    </Overlay>
+  )
+}
+
+/** Celebrates a goal that was met elsewhere, such as in a round left early, once this screen is in front. */
+export function DueGoalCelebration() {
+  const isFocused = useIsFocused()
+  const isDue = useLearnerStore(selectIsCelebrationDue)
+  return isFocused && isDue ? <GoalCelebration /> : null
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Pressable } from 'react-native'
+import { Columns, useColumnsMaxWidth } from '@/components/Columns'
+import { ScreenLayout } from '@/components/ScreenLayout'
+import { ScreenTitle } from '@/components/ScreenTitle'
+import { getLetterOfDay } from '@/domain/letterOfDay'
+import { DueGoalCelebration } from '@/features/goal/GoalCelebration'
+import { StreakPill } from '@/features/goal/StreakPill'
+import { useFocusedState } from '@/providers/contexts'
+import { selectStreak, selectTodayProgress } from '@/stores/selectors'
+import { GameTiles } from './GameTiles'
+import { GoalCard } from './GoalCard'
+import { LetterOfDayCard } from './LetterOfDayCard'
+import { ReviewCard } from './ReviewCard'
+
+export function HomeScreen() {
+  const { t } = useTranslation()
+  const state = useFocusedState()
+  const streak = selectStreak(state)
+
+  const header = (
+    <>
+      <ScreenTitle title="Nazori" />
+      <Pressable
+        role="button"
+        aria-label={t('goal.streakLabel', { count: streak.current })}
+        onPress={() => router.navigate('/goal')}
+        className="min-h-11 justify-center active:opacity-60"
+      >
+        <StreakPill dayCount={streak.current} isLit={selectTodayProgress(state).attemptsCount > 0} />
+      </Pressable>
+    </>
+  )
+
+  return (
+    <ScreenLayout header={header} maxWidth={useColumnsMaxWidth()}>
+      <Columns
+        first={<GoalCard state={state} streak={streak} />}
+        second={
+          <>
+            <LetterOfDayCard letter={getLetterOfDay(state.today)} />
+            <ReviewCard letterStats={state.progress.letterStats} today={state.today} />
+            <GameTiles />
+          </>
+        }
+      />
+      <DueGoalCelebration />
+    </ScreenLayout>
+  )
+}
