@@ -7,6 +7,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { I18N_INSTANCES } from '@/i18n/translations'
 import { DeviceTimePicker } from '@/services/DeviceTimePicker'
 
+// The Android half of the library requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('react-native').Platform.OS === 'ios'
+    ? jest.requireActual('@react-native-community/datetimepicker')
+    : { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } },
+)
+
 const SAFE_AREA = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
@@ -35,6 +42,9 @@ const createPicker = () => (
 )
 const renderPicker = () => render(createPicker(), { wrapper: Providers })
 
+// The sheet's entry animation would otherwise outlive the test.
+jest.useFakeTimers()
+
 beforeEach(() => jest.clearAllMocks())
 
 if (Platform.OS === 'ios') {
@@ -61,8 +71,7 @@ if (Platform.OS === 'ios') {
     expect(onConfirm).not.toHaveBeenCalled()
   })
 } else {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation()
-  const dismissDialog = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true)
+  const openDialog = jest.mocked(DateTimePickerAndroid.open)
   const getDialogOptions = () => openDialog.mock.calls[0][0]
 
   test('opens the dialog at the initial time', async () => {
@@ -95,6 +104,6 @@ if (Platform.OS === 'ios') {
   test('unmounting closes the dialog', async () => {
     await renderPicker()
     await screen.unmount()
-    expect(dismissDialog).toHaveBeenCalledWith('time')
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time')
   })
 }

@@ -124,7 +124,7 @@ test.each([
     {
       goal: 'от 10',
       streakShort: '1 ден',
-      streakLong: 'Серия: 1 ден',
+      streakLong: 'Серия от 1 ден',
       spokenProgress: 'Дневна цел: 3 от 10',
     },
   ],

@@ -2,8 +2,8 @@ export const widget = {
   goal: 'от {{goal}}',
   streakShort_one: '{{count}} ден',
   streakShort_other: '{{count}} дни',
-  streakLong_one: 'Серия: {{count}} ден',
-  streakLong_other: 'Серия: {{count}} дни',
+  streakLong_one: 'Серия от {{count}} ден',
+  streakLong_other: 'Серия от {{count}} дни',
   letterTitle: 'Буква на деня',
   spokenProgress: 'Дневна цел: {{todayCount}} от {{goal}}',
   spokenLetter: {
