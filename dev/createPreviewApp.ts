@@ -2,6 +2,7 @@ import { createApp } from '@/providers/createApp'
 import { createLearnerStore } from '@/stores/createLearnerStore'
 import { createPreviewServices } from './createPreviewServices'
 import { emulateFontScale } from './emulateFontScale'
+import { emulateSafeArea } from './emulateSafeArea'
 import { parsePreviewOptions } from './previewOptions'
 
 export function createPreviewApp(queryString: string) {
@@ -9,6 +10,7 @@ export function createPreviewApp(queryString: string) {
   const services = createPreviewServices(options)
   const store = createLearnerStore(services)
   if (options.fontScale) emulateFontScale(options.fontScale)
+  if (options.insetTop) emulateSafeArea(options.insetTop, options.insetBottom ?? 0)
 
   // The URL's theme and language replace the stored ones as soon as those have loaded.
   const unsubscribe = store.subscribe(({ isLoaded, actions }) => {

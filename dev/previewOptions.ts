@@ -13,6 +13,8 @@ const previewOptionsSchema = z
     audio: z.literal('failing'),
     crash: z.literal('about'),
     fontScale: z.coerce.number().min(0.5).max(3),
+    insetTop: z.coerce.number(),
+    insetBottom: z.coerce.number(),
     seed: z.coerce.number().int(),
   })
   .partial()

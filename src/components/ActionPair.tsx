@@ -14,9 +14,14 @@ export function ActionPair({ primary, secondary }: ActionPairProps) {
     <View className="flex-row items-center gap-3">
       {secondary && isStacked && <IconButton {...secondary} />}
       {secondary && !isStacked && (
-        <Button label={secondary.label} onPress={secondary.onPress} tone="neutral" className="flex-auto" />
+        <Button
+          label={secondary.label}
+          onPress={secondary.onPress}
+          tone="neutral"
+          className="min-w-[44%] flex-auto"
+        />
       )}
-      <Button label={primary.label} onPress={primary.onPress} className="flex-auto" />
+      <Button label={primary.label} onPress={primary.onPress} className="min-w-[44%] flex-auto" />
     </View>
   )
 }

@@ -19,7 +19,8 @@ import { ThemeProvider } from '@/theme/ThemeProvider'
 import { THEMES } from '@/theme/tokens'
 import { ApplicationContext } from './contexts'
 
-const FONT_SOURCES = { Nunito_700Bold, Nunito_900Black, ...FontAwesome6.font }
+const ICON_FONT = 'FontAwesome6Free-Solid'
+const FONT_SOURCES = { Nunito_700Bold, Nunito_900Black, [ICON_FONT]: FontAwesome6.font[ICON_FONT] }
 
 type ApplicationRootProps = PropsWithChildren<{ services: Services; store: LearnerStore }>
 
@@ -49,7 +50,7 @@ export function ApplicationRoot({ services, store, children }: ApplicationRootPr
             {isReady ? (
               children
             ) : (
-              <View className="flex-1 items-center justify-center bg-page">
+              <View testID="loading" className="flex-1 items-center justify-center bg-page">
                 <PaperTile letter={getLetter('hira_na')} size={128} />
               </View>
             )}

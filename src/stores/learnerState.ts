@@ -13,6 +13,7 @@ export type Toast =
   | { kind: 'achievement'; achievementId: AchievementId }
   | { kind: 'writeFailed' }
   | { kind: 'resetFailed' }
+  | { kind: 'resetDone' }
   | { kind: 'weekdayRequired' }
 
 /** Why stored data did not load: an I/O error, an invalid value, or a format from a later release. */

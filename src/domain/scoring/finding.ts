@@ -24,3 +24,8 @@ export type Finding =
 export function isFault(finding: Finding): boolean {
   return finding.kind !== 'shape'
 }
+
+/** Returns the reference stroke into which the finding's stroke ran on. */
+export function getJoinedStrokeIndex(finding: Extract<Finding, { kind: 'joined' }>): number {
+  return finding.laterStrokeIndex ?? finding.strokeIndex + 1
+}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Svg, { Path, Rect } from 'react-native-svg'
+import Svg, { Path, Rect, Text } from 'react-native-svg'
 import { Surface } from '@/components/Surface'
 import { ThemedText } from '@/components/ThemedText'
 import type { DailyProgress } from '@/domain/dailyProgress'
@@ -8,13 +8,16 @@ import { addDays, listDates } from '@/domain/localDate'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import type { LearnerData } from '@/stores/learnerState'
 import { useTheme } from '@/theme/ThemeProvider'
+import { FONTS } from '@/theme/tokens'
 import { findShownDay } from './DayMarker'
 
 const DAY_COUNT = 30
 // In view box units.
 const SLOT_WIDTH = 10
 const BAR_WIDTH = 7
-const CHART_WIDTH = DAY_COUNT * SLOT_WIDTH
+const PLOT_WIDTH = DAY_COUNT * SLOT_WIDTH
+/** The plot, then today's goal as a number at the end of its line. */
+const CHART_WIDTH = PLOT_WIDTH + 22
 const CHART_HEIGHT = 100
 const MIN_BAR_HEIGHT = 3
 /** Leaves room above the highest bar or goal. */
@@ -46,6 +49,7 @@ export function GoalChart({ state }: { state: LearnerData }) {
   const dates = listDates(addDays(state.today, 1 - DAY_COUNT), DAY_COUNT)
   const days = dates.map((localDate) => findShownDay(state, localDate))
   const knownDays = days.filter((day) => day !== undefined)
+  const todayGoal = knownDays[knownDays.length - 1].goalAtThatDay
   const maxCount = Math.max(...knownDays.flatMap((day) => [day.attemptsCount, day.goalAtThatDay]))
   const getY = (count: number) => CHART_HEIGHT * (1 - count / (maxCount * HEADROOM))
   const summary = t('history.chartSummary', {
@@ -91,6 +95,15 @@ export function GoalChart({ state }: { state: LearnerData }) {
             strokeWidth={1.6}
             strokeLinejoin="round"
           />
+          <Text
+            x={PLOT_WIDTH + 4}
+            y={Math.min(getY(todayGoal) + 4, CHART_HEIGHT)}
+            fill={colors.primary}
+            fontFamily={FONTS.black}
+            fontSize={12}
+          >
+            {todayGoal}
+          </Text>
         </Svg>
       </View>
       <View className="flex-row justify-between">

@@ -20,8 +20,8 @@ function StrokeStep({ letter, stepIndex }: { letter: Letter; stepIndex: number }
     getPath(index, index < stepIndex ? colors.ink : colors.track),
   )
   return (
-    <View className="h-[54px] w-[50px] items-center justify-center rounded-2xl border-2 border-border bg-card">
-      <LineDrawing size={42} lineWidth={0.075} paths={[...paths, getPath(stepIndex, tones.blue.fill)]} />
+    <View className="h-[54px] w-[46px] items-center justify-center rounded-2xl border-2 border-border bg-card">
+      <LineDrawing size={40} lineWidth={0.075} paths={[...paths, getPath(stepIndex, tones.blue.fill)]} />
     </View>
   )
 }
@@ -62,7 +62,7 @@ export function StrokeDiagram({ letter, size }: { letter: Letter; size: number }
           ))}
         </Paper>
       </View>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="flex-row flex-wrap justify-center gap-x-1.5 gap-y-2">
         {strokes.map(({ index }) => (
           <StrokeStep key={index} letter={letter} stepIndex={index} />
         ))}

@@ -1,6 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ActionPair } from '@/components/ActionPair'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { PaperTile } from '@/components/PaperTile'
@@ -27,8 +28,13 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation()
   const { logger } = useServices()
   useEffect(() => logger.logError('A screen failed to render', error), [error, logger])
+
+  // Retrying alone would be a dead end for a screen that fails every time.
+  const goHome = { label: t('notFound.action'), icon: 'house', onPress: () => router.dismissTo('/') }
   return (
-    <ScreenLayout footer={<Button label={t('common.tryAgain')} onPress={retry} />}>
+    <ScreenLayout
+      footer={<ActionPair primary={{ label: t('common.tryAgain'), onPress: retry }} secondary={goHome} />}
+    >
       <EmptyState
         picture={
           <PaperTile

@@ -1,8 +1,9 @@
-import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider } from 'expo-router'
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useRouter } from 'expo-router'
 import { useEffect } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useLearnerStore, useServices } from '@/providers/contexts'
 import { useTheme } from '@/theme/ThemeProvider'
+import { CrashScreen } from './ErrorScreens'
 import { ReadProblemSheet } from './ReadProblemSheet'
 import { ToastHost } from './ToastHost'
 
@@ -10,17 +11,19 @@ import { ToastHost } from './ToastHost'
 const PRACTICE_ROUTES = ['trace/[letterId]', 'session', 'review', 'memory', 'listening', 'flashcards']
 
 export function RootNavigator() {
+  // Unlike the imported router, this one accepts a call during the first render, as a cold start needs.
+  const router = useRouter()
   const { system } = useServices()
   const { scheme, colors } = useTheme()
   const isOnboarded = useLearnerStore((state) => state.settings.onboarded)
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme
   const animation = useReducedMotion() ? 'fade' : 'default'
 
-  useEffect(() => system.addReminderTapListener(() => router.dismissTo('/')), [system])
+  useEffect(() => system.addReminderTapListener(() => router.dismissTo('/')), [router, system])
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}>
-      <Stack screenOptions={{ headerShown: false, animation }}>
+      <Stack screenOptions={{ headerShown: false, animation }} unstable_screenErrorBoundary={CrashScreen}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="letter/[letterId]" />

@@ -11,6 +11,10 @@ import { useAnnouncement, useLearnerActions, useLearnerStore } from '@/providers
 import type { Toast } from '@/stores/learnerState'
 
 const TOAST_DURATIONS_MS = { achievement: 3000, message: 5000 }
+const MESSAGE_STYLES = {
+  success: { icon: 'circle-check', tone: 'green' },
+  warning: { icon: 'triangle-exclamation', tone: 'orange' },
+} as const
 /** A toast must stay within the header and prompt, clear of the pad. */
 const TOAST_MAX_SCALE = 1.15
 
@@ -22,6 +26,7 @@ function ToastCard({ toast }: { toast: Toast }) {
     ? t(`achievements.items.${toast.achievementId}.title`)
     : t(`toasts.${toast.kind}.title`)
   const message = t(`toasts.${toast.kind}.message`)
+  const messageStyle = MESSAGE_STYLES[toast.kind === 'resetDone' ? 'success' : 'warning']
   useAnnouncement(`${title}. ${message}`)
 
   useEffect(() => {
@@ -34,7 +39,7 @@ function ToastCard({ toast }: { toast: Toast }) {
       <Surface
         testID="toast"
         variant="tinted"
-        tone={isAchievement ? 'purple' : 'orange'}
+        tone={isAchievement ? 'purple' : messageStyle.tone}
         radius={20}
         edgeWidth={4}
         className="flex-row items-center gap-3 px-3 py-1.5"
@@ -42,7 +47,7 @@ function ToastCard({ toast }: { toast: Toast }) {
         {isAchievement ? (
           <AchievementBadge achievementId={toast.achievementId} size={42} />
         ) : (
-          <IconTile icon="triangle-exclamation" tone="orange" size={42} />
+          <IconTile {...messageStyle} size={42} />
         )}
         <View className="flex-1">
           <ThemedText weight="black" maxFontSizeMultiplier={TOAST_MAX_SCALE}>

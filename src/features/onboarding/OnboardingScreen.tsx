@@ -15,6 +15,7 @@ import { TimeField, WeekdayChips } from '@/features/settings/ReminderSchedule'
 import { useLearnerActions, useLearnerStore } from '@/providers/contexts'
 import { useLayout } from '@/theme/useLayout'
 import { GoalOptions } from './GoalOptions'
+import { ReminderPreview } from './ReminderPreview'
 import { Welcome } from './Welcome'
 
 const STEP_COUNT = 3
@@ -108,6 +109,7 @@ export function OnboardingScreen() {
             <TimeField />
             <WeekdayChips />
           </ListSection>
+          <ReminderPreview />
         </>
       )}
     </ScreenLayout>

@@ -31,7 +31,7 @@ export const StatsRow = memo(function StatsRow({ letter, stat }: StatsRowProps) 
         onPress={() => openLetter(letter)}
         className={`min-h-[52px] border-t border-border py-1 active:opacity-60 ${isStacked ? '' : 'flex-row items-center'}`}
       >
-        <View className={`flex-row items-center gap-1.5 ${isStacked ? '' : 'flex-1'}`}>
+        <View className={`flex-row items-center gap-2.5 ${isStacked ? '' : 'flex-1'}`}>
           <Glyph letter={letter} size={36} />
           <ThemedText weight="black">{letter.reading}</ThemedText>
         </View>

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { useBottomPadding } from '@/components/ScreenLayout'
 import { ThemedText } from '@/components/ThemedText'
+import { useLearnerStore } from '@/providers/contexts'
 import { useLayout } from '@/theme/useLayout'
 import type { ExerciseState } from './useExercise'
 
@@ -17,18 +18,17 @@ function getStatusText(t: TFunction, { letter, strokes, demoKey }: ExerciseState
   return strokes.length < total ? t('pad.nextStroke', { number: strokes.length + 1, total }) : t('pad.ready')
 }
 
-function RevealButton({ onPress }: { onPress(): void }) {
-  const { t } = useTranslation()
+function RevealButton({ label, onPress }: { label: string; onPress(): void }) {
   return (
     <Pressable
       role="button"
-      aria-label={t('pad.showMe')}
+      aria-label={label}
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-2 px-4 active:opacity-60"
     >
       <Icon name="eye" color="blue" />
-      <ThemedText weight="black" color="blue">
-        {t('pad.showMe')}
+      <ThemedText weight="black" color="blue" className="shrink">
+        {label}
       </ThemedText>
     </Pressable>
   )
@@ -39,6 +39,7 @@ export function PadControls({ state }: { state: ExerciseState }) {
   const { isShort, isStacked } = useLayout()
   const paddingBottom = useBottomPadding()
   const { letter, kind, isGuided, strokes } = state
+  const isUnseen = useLearnerStore((current) => !current.progress.letterStats[letter.id])
   const isCompact = isShort || isStacked
   const disabled = strokes.length === 0
   const editActions = [
@@ -54,7 +55,7 @@ export function PadControls({ state }: { state: ExerciseState }) {
       {!isCompact && (
         <View className="flex-row gap-3">
           {editActions.map((action) => (
-            <Button key={action.icon} {...action} tone="neutral" className="flex-auto" />
+            <Button key={action.icon} {...action} tone="neutral" className="min-w-[46%] flex-auto" />
           ))}
         </View>
       )}
@@ -67,7 +68,7 @@ export function PadControls({ state }: { state: ExerciseState }) {
             {getStatusText(t, state)}
           </ThemedText>
         ) : (
-          <RevealButton onPress={state.revealLetter} />
+          <RevealButton label={t(isUnseen ? 'pad.showMeNew' : 'pad.showMe')} onPress={state.revealLetter} />
         )}
       </ScrollView>
       <View className="flex-row items-center gap-2">

@@ -11,13 +11,15 @@ import { getOverlay, type Overlay } from './getOverlay'
 import { OverlayMarkers } from './OverlayMarkers'
 import { Paper } from './Paper'
 import { StrokeNumber } from './PaperMarker'
-import { StrokeDemo } from './StrokeDemo'
+import { StrokeDemo, StrokeReplay } from './StrokeDemo'
 import { LINE_WIDTHS, ROUND_LINE, StrokeArrow, StrokePath } from './StrokePath'
 import { useInk } from './useInk'
 import type { ExerciseState } from './useExercise'
 
 const STAMP_SIZE = 0.27
-const REPLAY_LINE_WIDTH = 0.016
+const REPLAY_LINE_WIDTH = 0.02
+/** Hexadecimal alpha of the highlight on the strokes that the hint is about. */
+const HIGHLIGHT_ALPHA = '4d'
 
 /** The strokes that show a number and an arrow: the subject of the hint, the demo, or the next one due. */
 function getCueStrokes(
@@ -47,8 +49,25 @@ export function WritingPad({ state, size }: { state: ExerciseState; size: number
 
   const drawing = (
     <>
-      {guideStrokes.map(({ index, points }) => (
-        <StrokePath key={index} points={points} size={size} color={colors.guide} width={LINE_WIDTHS.guide} />
+      {guideStrokes
+        .filter((stroke) => !overlay?.focusStrokes.includes(stroke))
+        .map(({ index, points }) => (
+          <StrokePath
+            key={index}
+            points={points}
+            size={size}
+            color={colors.guide}
+            width={LINE_WIDTHS.guide}
+          />
+        ))}
+      {overlay?.focusStrokes.map(({ index, points }) => (
+        <StrokePath
+          key={index}
+          points={points}
+          size={size}
+          color={tones.blue.fill + HIGHLIGHT_ALPHA}
+          width={LINE_WIDTHS.guide}
+        />
       ))}
       {overlay?.drawnTones.map((tone, index) => (
         <StrokePath
@@ -69,7 +88,7 @@ export function WritingPad({ state, size }: { state: ExerciseState; size: number
         />
       )}
       {overlay && demoKey === null && (
-        <StrokeDemo strokes={cueStrokes} size={size} color={colors.ink} width={REPLAY_LINE_WIDTH} />
+        <StrokeReplay strokes={cueStrokes} size={size} color={colors.ink} width={REPLAY_LINE_WIDTH} />
       )}
       {demoKey === null &&
         cueStrokes.map((stroke) => (

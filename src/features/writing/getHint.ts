@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next'
 import { getLetter } from '@/domain/letters'
 import { PASSING_SCORE } from '@/domain/letterStats'
 import { findLookAlikePair } from '@/domain/lookAlikes'
-import type { Finding } from '@/domain/scoring/finding'
+import { getJoinedStrokeIndex, type Finding } from '@/domain/scoring/finding'
 import { getStrokeDirection } from '@/domain/strokeDirection'
 import { isPraised, type ExerciseResult } from './exerciseResult'
 
@@ -53,7 +53,7 @@ export function getHint(t: TFunction, result: ExerciseResult): Hint {
         message: `${t('hints.missing.message', { number: finding.strokeIndex + 1 })} ${getInstruction(finding.strokeIndex)}`,
       }
     case 'joined': {
-      const numbers = { number: finding.strokeIndex + 1, nextNumber: finding.strokeIndex + 2 }
+      const numbers = { number: finding.strokeIndex + 1, nextNumber: getJoinedStrokeIndex(finding) + 1 }
       return { title: t('hints.joined.title', numbers), message: t('hints.joined.message', numbers) }
     }
     case 'split':

@@ -1,6 +1,6 @@
 import { interpolatePoint, type Point } from '@/domain/geometry'
 import type { Stroke } from '@/domain/letters'
-import type { Finding } from '@/domain/scoring/finding'
+import { getJoinedStrokeIndex, type Finding } from '@/domain/scoring/finding'
 import type { Tone } from '@/theme/tokens'
 import { getResultTone, isPraised, type ExerciseResult } from './exerciseResult'
 
@@ -33,7 +33,7 @@ function getReferenceIndexes(finding: Finding, { letter, strokeMatches }: Exerci
     case 'unrecognized':
       return letter.strokes.map(({ index }) => index)
     case 'joined':
-      return [finding.strokeIndex, finding.strokeIndex + 1]
+      return [finding.strokeIndex, getJoinedStrokeIndex(finding)]
     case 'order':
       return [finding.expectedStrokeIndex, strokeMatches[finding.strokeIndex][0]]
     case 'extra':

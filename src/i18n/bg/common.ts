@@ -22,6 +22,7 @@ export const common = {
   toasts: {
     achievement: { message: 'Ново постижение' },
     writeFailed: { title: 'Записът не успя', message: 'Не затваряй Nazori – ще опита пак.' },
+    resetDone: { title: 'Напредъкът е нулиран', message: 'Чист лист. Настройките са запазени.' },
     resetFailed: { title: 'Нулирането не успя', message: 'Напредъкът ти е тук. Опитай пак.' },
     weekdayRequired: { title: 'Остави поне един ден', message: 'Без избран ден няма напомняне.' },
   },

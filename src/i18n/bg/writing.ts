@@ -38,6 +38,7 @@ export const writing = {
     clear: 'Изчисти',
     check: 'Провери',
     showMe: 'Покажи ми',
+    showMeNew: 'Нова буква? Покажи ми',
     nextLetter: 'Следваща',
     watchDemo: 'Виж реда, после повтори',
     start: 'Започни от 1 и следвай стрелката',

@@ -22,6 +22,7 @@ export const common = {
   toasts: {
     achievement: { message: 'Achievement unlocked' },
     writeFailed: { title: 'Couldn’t save just now', message: 'Keep Nazori open and it will try again.' },
+    resetDone: { title: 'Progress reset', message: 'A fresh page. Your settings are kept.' },
     resetFailed: { title: 'Couldn’t reset', message: 'Your progress is still here. Try again.' },
     weekdayRequired: { title: 'Keep at least one day', message: 'A reminder needs a day to come on.' },
   },

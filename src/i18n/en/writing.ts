@@ -38,6 +38,7 @@ export const writing = {
     clear: 'Clear',
     check: 'Check',
     showMe: 'Show me',
+    showMeNew: 'New letter? Show me',
     nextLetter: 'Next letter',
     watchDemo: 'Watch the order, then trace it',
     start: 'Start at 1 and follow the arrow',

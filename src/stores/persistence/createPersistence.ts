@@ -158,7 +158,7 @@ export function createPersistence(store: LearnerStore, services: Services) {
     const { settings, today } = store.getState()
     trackedData = { settings, ...NO_PRACTICE }
     const progress = recordGoal(EMPTY_PROGRESS, today, settings.dailyGoal)
-    store.setState({ ...NO_PRACTICE, progress, toasts: [], readProblem: null })
+    store.setState({ ...NO_PRACTICE, progress, toasts: [{ kind: 'resetDone' }], readProblem: null })
     return true
   }
 
