@@ -11,11 +11,12 @@ type FeedbackPanelProps = PropsWithChildren<{ tone: Tone; actions: ReactNode }>
 
 /** The verdict at the bottom of an exercise. Its content scrolls if it must; its actions stay visible. */
 export function FeedbackPanel({ tone, actions, children }: FeedbackPanelProps) {
-  const { isTablet, isShort } = useLayout()
+  const { isTablet, isShort, width, height } = useLayout()
   const backgroundColor = useTheme().tones[tone].tint
   const bottomPadding = useBottomPadding()
   const gap = isShort ? 8 : 12
-  const shape = isTablet
+  const isFloating = isTablet || width > height
+  const shape = isFloating
     ? { borderRadius: 28, marginHorizontal: 16, marginBottom: bottomPadding, paddingBottom: 16 }
     : { borderTopLeftRadius: 28, borderTopRightRadius: 28, paddingBottom: bottomPadding }
   return (

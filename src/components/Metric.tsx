@@ -14,7 +14,7 @@ export function Metric({ value, label, icon, tone }: MetricProps) {
       accessible
       role="group"
       aria-label={`${value} ${label}`}
-      className={`items-center ${isStacked ? 'flex-row gap-3 px-2' : 'flex-1'}`}
+      className={`items-center ${isStacked ? 'flex-row gap-3 px-3' : 'flex-1'}`}
     >
       <View className="flex-row items-center gap-1.5">
         {icon && <Icon name={icon} size={17} fill={tone} />}

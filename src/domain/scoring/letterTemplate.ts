@@ -1,5 +1,5 @@
 import { getArcLength, type Point } from '../geometry'
-import { getReferenceStrokes, type Letter } from '../letters'
+import { getReferenceStrokes, LETTERS_BY_SCRIPT, type Letter } from '../letters'
 import { removeHook } from './removeHook'
 import {
   createChainPath,
@@ -70,3 +70,11 @@ export const getReferenceVariants = memoizeByLetter((letter): ReferenceVariant[]
   )
   return [...singleVariants, ...joinedVariants]
 })
+
+/** Builds every template that a diagnosis of `letter` can need, so that Check does not have to. */
+export function prepareTemplates(letter: Letter) {
+  getReferenceVariants(letter)
+  for (const other of LETTERS_BY_SCRIPT[letter.script]) {
+    if (other.strokes.length === letter.strokes.length) getStrokeForms(other)
+  }
+}

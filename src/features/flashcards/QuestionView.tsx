@@ -13,8 +13,8 @@ import { AnswerPanel } from './AnswerPanel'
 import { ChoiceCard, type ChoiceStatus } from './ChoiceCard'
 import { describeGlyph } from './describeGlyph'
 
-/** The share of the screen's height, above a fixed base, that the pictures take while the answer panel fits. */
-const getPictureHeight = (screenHeight: number) => Math.min(300, Math.max(96, (screenHeight - 380) / 2))
+/** Half of the height that the header, the title and the answer panel leave free, within usable limits. */
+const getPictureHeight = (screenHeight: number) => Math.min(300, Math.max(96, (screenHeight - 330) / 2))
 
 function getChoiceStatus(choice: Letter, answer: FlashcardAnswer | undefined): ChoiceStatus {
   if (!answer) return 'open'

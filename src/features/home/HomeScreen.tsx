@@ -6,9 +6,13 @@ import { ScreenLayout } from '@/components/ScreenLayout'
 import { ScreenTitle } from '@/components/ScreenTitle'
 import { getLetterOfDay } from '@/domain/letterOfDay'
 import { DueGoalCelebration } from '@/features/goal/GoalCelebration'
+import { GoalChart } from '@/features/goal/GoalChart'
 import { StreakPill } from '@/features/goal/StreakPill'
+import { AchievementsLink } from '@/features/stats/AchievementsLink'
+import { WeakestLetters } from '@/features/stats/WeakestLetters'
 import { useFocusedState } from '@/providers/contexts'
 import { selectStreak, selectTodayProgress } from '@/stores/selectors'
+import { useLayout } from '@/theme/useLayout'
 import { GameTiles } from './GameTiles'
 import { GoalCard } from './GoalCard'
 import { LetterOfDayCard } from './LetterOfDayCard'
@@ -17,7 +21,11 @@ import { ReviewCard } from './ReviewCard'
 export function HomeScreen() {
   const { t } = useTranslation()
   const state = useFocusedState()
+  const { letterStats, achievements } = state.progress
   const streak = selectStreak(state)
+  const { isTablet, hasTwoColumns } = useLayout()
+  // A tablet has room for the highlights of the history and of Stats.
+  const isDashboard = isTablet && hasTwoColumns
 
   const header = (
     <>
@@ -36,12 +44,19 @@ export function HomeScreen() {
   return (
     <ScreenLayout header={header} maxWidth={useColumnsMaxWidth()}>
       <Columns
-        first={<GoalCard state={state} streak={streak} />}
+        first={
+          <>
+            <GoalCard state={state} streak={streak} />
+            {isDashboard && <GoalChart state={state} />}
+          </>
+        }
         second={
           <>
             <LetterOfDayCard letter={getLetterOfDay(state.today)} />
-            <ReviewCard letterStats={state.progress.letterStats} today={state.today} />
+            <ReviewCard letterStats={letterStats} today={state.today} />
             <GameTiles />
+            {isDashboard && streak.longest > 0 && <WeakestLetters letterStats={letterStats} />}
+            {isDashboard && <AchievementsLink unlockedCount={Object.keys(achievements).length} />}
           </>
         }
       />

@@ -65,7 +65,7 @@ function TabletLetterDetail({ letter }: { letter: Letter }) {
   return (
     <ScreenFrame header={<LetterHeader letter={letter} />} maxWidth={maxWidth}>
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <View className="max-h-[780px] w-full flex-1 flex-row self-center pt-1" style={{ maxWidth }}>
+      <View className="w-full flex-1 flex-row self-center pt-1" style={{ maxWidth }}>
         <View className="flex-1">
           <ScrollView contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingBottom }}>
             <StrokeDiagram key={letter.id} letter={letter} size={size} />

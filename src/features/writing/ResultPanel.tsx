@@ -12,6 +12,10 @@ import { getResultTone, type ExerciseResult } from './exerciseResult'
 import { getHint } from './getHint'
 import { ResultDetails } from './ResultDetails'
 
+/** Under the pad of a short screen, larger text would push the hint out of view. */
+const SHORT_SCREEN_MAX_SCALE = 1.3
+const TITLE_MAX_SCALE = 1.6
+
 function ScoreRing({ score, tone, size }: { score: number; tone: Tone; size: number }) {
   const { t } = useTranslation()
   const shownScore = useAnimatedNumber(score, 0)
@@ -40,13 +44,23 @@ export function ResultPanel({ result, actions }: { result: ExerciseResult; actio
   const { title, message } = getHint(t, result)
   useAnnouncement(`${t('result.score', { score })}. ${title}. ${message}`)
 
-  const messageText = <ThemedText size={14}>{message}</ThemedText>
+  const maxScale = isShort ? SHORT_SCREEN_MAX_SCALE : undefined
+  const messageText = (
+    <ThemedText size={14} maxFontSizeMultiplier={maxScale}>
+      {message}
+    </ThemedText>
+  )
   return (
     <FeedbackPanel tone={tone} actions={actions}>
       <View className="flex-row items-center gap-3">
         <ScoreRing score={score} tone={tone} size={isCompact ? 58 : 72} />
         <View className="flex-1">
-          <ThemedText size={isCompact ? 16 : 20} weight="black" color={tone} maxFontSizeMultiplier={1.6}>
+          <ThemedText
+            size={isCompact ? 16 : 20}
+            weight="black"
+            color={tone}
+            maxFontSizeMultiplier={maxScale ?? TITLE_MAX_SCALE}
+          >
             {title}
           </ThemedText>
           {!isStacked && messageText}

@@ -45,17 +45,14 @@ export function WritingExercise({
   const prompt = !isEmbedded && <ExercisePrompt exercise={exercise} state={state} />
 
   return (
-    <View
-      className="w-full flex-1 self-center"
-      style={{ maxWidth: isSideBySide ? undefined : MAX_WIDTHS.singleColumn }}
-    >
+    <View className="w-full flex-1 self-center" style={{ maxWidth: MAX_WIDTHS.singleColumn }}>
       {!isSideBySide && prompt}
       <View
         className={`flex-1 ${isSideBySide ? 'flex-row items-start pl-4' : 'gap-3'}`}
         onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
       >
         <WritingPad state={state} size={size} />
-        <View className="flex-1 justify-end self-stretch">
+        <View className={`flex-1 self-stretch ${isSideBySide ? 'justify-between' : 'justify-end'}`}>
           {isSideBySide && prompt}
           {state.result ? (
             <ResultPanel result={state.result} actions={renderActions(state.result, state.clearPad)} />

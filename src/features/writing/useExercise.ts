@@ -1,9 +1,10 @@
-import { useCallback, useRef, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import type { Attempt, AttemptMode } from '@/domain/attempt'
 import type { Point } from '@/domain/geometry'
 import type { Exercise, ExerciseKind } from '@/domain/practiceSession'
 import { analyzeDrawing } from '@/domain/scoring/diagnoseDrawing'
+import { prepareTemplates } from '@/domain/scoring/letterTemplate'
 import { useLearnerActions, useServices, useStateReader } from '@/providers/contexts'
 import { selectTodayProgress } from '@/stores/selectors'
 import type { ExerciseResult } from './exerciseResult'
@@ -41,6 +42,8 @@ export function useExercise(exercise: Exercise, onScored?: (attempt: Attempt) =>
     if (kind === 'new') playDemo()
     else stopDemo()
   }
+
+  useEffect(() => prepareTemplates(letter), [letter])
 
   const { strokes, result, isRevealed } = pad
   const mode = getAttemptMode(kind, isRevealed)
