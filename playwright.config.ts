@@ -49,6 +49,7 @@ export default defineConfig({
     : { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
   projects: [
     { name: 'e2e', testMatch: '*.e2e.ts', use: { viewport: VIEWPORTS.phone } },
+    { name: 'bench', testMatch: 'benchmarkScreens.ts', use: { viewport: VIEWPORTS.phone } },
     ...SCREENSHOT_VARIANTS.map(([viewport, theme, language, fontScale]) => ({
       name: `screenshots-${viewport}-${theme}-${language}-${fontScale * 100}`,
       testMatch: 'screenshots.ts',

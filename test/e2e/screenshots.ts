@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test'
+import { findTextProblems } from './pageAudits'
 import { test } from './preview'
 import { openScene, SCENES } from './scenes'
 
@@ -21,5 +23,6 @@ for (const [name, scene] of Object.entries(SCENES)) {
       return scrollViews.length > 0
     })
     if (isScrollable) await page.screenshot({ path: `${pathPrefix}-scrolled.png` })
+    expect(await findTextProblems(page)).toEqual([])
   })
 }
