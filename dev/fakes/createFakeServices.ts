@@ -38,5 +38,3 @@ export function createFakeServices({
     TimePicker: () => null,
   } satisfies Record<keyof Services, unknown>
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>

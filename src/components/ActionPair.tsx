@@ -1,9 +1,10 @@
 import { View } from 'react-native'
 import { useLayout } from '@/theme/useLayout'
 import { Button } from './Button'
+import type { IconName } from './Icon'
 import { IconButton } from './IconButton'
 
-export type Action = { label: string; icon: string; onPress(): void }
+export type Action = { label: string; icon: IconName; onPress(): void }
 
 type ActionPairProps = { primary: Omit<Action, 'icon'>; secondary?: Action }
 

@@ -1,5 +1,5 @@
 import type { Tone } from '@/theme/tokens'
-import { Icon } from './Icon'
+import { Icon, type IconName } from './Icon'
 import { PressableSurface } from './PressableSurface'
 import { ThemedText } from './ThemedText'
 
@@ -7,7 +7,7 @@ export type ButtonProps = {
   label: string
   onPress(): void
   tone?: Tone | 'neutral'
-  icon?: string
+  icon?: IconName
   disabled?: boolean
   className?: string
 }

@@ -1,10 +1,10 @@
 import { View } from 'react-native'
 import { useTheme } from '@/theme/ThemeProvider'
 import type { Tone } from '@/theme/tokens'
-import { Icon } from './Icon'
+import { Icon, type IconName } from './Icon'
 import { ThemedText } from './ThemedText'
 
-type ChipProps = { icon: string; label: string; tone?: Tone }
+type ChipProps = { icon: IconName; label: string; tone?: Tone }
 
 export function Chip({ icon, label, tone }: ChipProps) {
   const { colors, tones } = useTheme()

@@ -1,11 +1,11 @@
 import type { ColorName } from '@/theme/ThemeProvider'
 import type { Tone } from '@/theme/tokens'
 import { getButtonAppearance } from './Button'
-import { Icon } from './Icon'
+import { Icon, type IconName } from './Icon'
 import { PressableSurface, type PressableSurfaceProps } from './PressableSurface'
 
 type IconButtonProps = Pick<PressableSurfaceProps, 'label' | 'onPress' | 'onLongPress' | 'onPressOut'> & {
-  icon: string
+  icon: IconName
   tone?: Tone | 'neutral'
   iconColor?: ColorName
   disabled?: boolean

@@ -1,9 +1,9 @@
 import { View } from 'react-native'
 import { useTheme } from '@/theme/ThemeProvider'
 import type { Tone } from '@/theme/tokens'
-import { Icon } from './Icon'
+import { Icon, type IconName } from './Icon'
 
-type IconTileProps = { icon: string; tone: Tone; size?: number }
+type IconTileProps = { icon: IconName; tone: Tone; size?: number }
 
 export function IconTile({ icon, tone, size = 44 }: IconTileProps) {
   const backgroundColor = useTheme().tones[tone].tint

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native'
 import { useTheme } from '@/theme/ThemeProvider'
 import { DURATIONS_MS, type Tone } from '@/theme/tokens'
 import { useLayout } from '@/theme/useLayout'
-import { Icon } from './Icon'
+import { Icon, type IconName } from './Icon'
 import { IconTile } from './IconTile'
 import { ThemedText } from './ThemedText'
 import { useAnimatedNumber } from './useAnimatedNumber'
@@ -23,7 +23,7 @@ function SwitchIndicator({ isOn }: { isOn: boolean }) {
 }
 
 type ListItemProps = {
-  icon: string
+  icon: IconName
   tone: Tone
   label: string
   value?: string

@@ -1,10 +1,10 @@
 import { View } from 'react-native'
 import type { Tone } from '@/theme/tokens'
 import { useLayout } from '@/theme/useLayout'
-import { Icon } from './Icon'
+import { Icon, type IconName } from './Icon'
 import { ThemedText } from './ThemedText'
 
-type MetricProps = { value: number | string; label: string; icon?: string; tone?: Tone }
+type MetricProps = { value: number | string; label: string; icon?: IconName; tone?: Tone }
 
 /** A number over its label; beside it with large text. */
 export function Metric({ value, label, icon, tone }: MetricProps) {

@@ -2,10 +2,10 @@ import { View } from 'react-native'
 import type { Letter } from '@/domain/letters'
 import type { Tone } from '@/theme/tokens'
 import { Glyph } from './Glyph'
-import { Icon } from './Icon'
+import { Icon, type IconName } from './Icon'
 import { Surface } from './Surface'
 
-type PaperTileProps = { letter: Letter; size: number; badge?: { icon: string; tone: Tone } }
+type PaperTileProps = { letter: Letter; size: number; badge?: { icon: IconName; tone: Tone } }
 
 /** A letter on a small sheet of paper: the picture of onboarding and empty states. */
 export function PaperTile({ letter, size, badge }: PaperTileProps) {

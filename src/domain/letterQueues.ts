@@ -43,7 +43,9 @@ export function rankDrawnLetters(letterStats: LetterStats, today: LocalDate, let
     const recencyPoints = idleDays <= 0 ? DRAWN_TODAY_POINTS : -idleDays * POINTS_PER_IDLE_DAY
     return { letter, stat, strength: getAverageScore(stat) + recencyPoints }
   })
-  return getLetters(ranked.sort((a, b) => a.strength - b.strength))
+  return getLetters(
+    ranked.sort((a, b) => a.strength - b.strength || compareText(a.stat.lastDrawnAt, b.stat.lastDrawnAt)),
+  )
 }
 
 /** Returns `letterCount` distinct letters: drawn ones first, filled up with the next undrawn ones. */

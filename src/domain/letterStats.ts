@@ -24,7 +24,7 @@ export type LetterStats = Partial<Record<string, LetterStat>>
 
 export type DrawnLetter = { letter: Letter; stat: LetterStat }
 
-export function getReviewIntervalDays(score: number): ReviewIntervalDays {
+function getReviewIntervalDays(score: number): ReviewIntervalDays {
   if (score >= MASTERY_SCORE) return 7
   return score >= PASSING_SCORE ? 3 : 1
 }

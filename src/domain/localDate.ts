@@ -8,7 +8,7 @@ export type LocalMonth = string
 const MILLISECONDS_PER_DAY = 86_400_000
 
 /** Weekday numbers (0 is Sunday) in display order. */
-export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0]
+const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0]
 
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {
   return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd')

@@ -1,6 +1,5 @@
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold'
 import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black'
-import FontAwesome6 from '@expo/vector-icons/FontAwesome6'
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
@@ -10,6 +9,7 @@ import { I18nextProvider } from 'react-i18next'
 import { useColorScheme, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
+import { SolidIcon } from '@/components/Icon'
 import { PaperTile } from '@/components/PaperTile'
 import { getLetter } from '@/domain/letters'
 import { I18N_INSTANCES } from '@/i18n/translations'
@@ -19,8 +19,7 @@ import { ThemeProvider } from '@/theme/ThemeProvider'
 import { THEMES } from '@/theme/tokens'
 import { ApplicationContext } from './contexts'
 
-const ICON_FONT = 'FontAwesome6Free-Solid'
-const FONT_SOURCES = { Nunito_700Bold, Nunito_900Black, [ICON_FONT]: FontAwesome6.font[ICON_FONT] }
+const FONT_SOURCES = { Nunito_700Bold, Nunito_900Black, ...SolidIcon.font }
 
 type ApplicationRootProps = PropsWithChildren<{ services: Services; store: LearnerStore }>
 

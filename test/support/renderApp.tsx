@@ -11,8 +11,8 @@ import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage'
 import { createFixture } from '../../dev/fixtures/createFixture'
 
 /** The local date of the fake clock's default time, a Wednesday. */
-export const TODAY = '2027-05-19'
-export const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 }
+const TODAY = '2027-05-19'
+const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 }
 export const TABLET_WINDOW = { width: 820, height: 1180, scale: 2, fontScale: 1 }
 
 beforeEach(() => void jest.useFakeTimers())

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import Svg, { Circle, Polygon } from 'react-native-svg'
 import { Glyph } from '@/components/Glyph'
-import { Icon } from '@/components/Icon'
+import { Icon, type IconName } from '@/components/Icon'
 import { ProgressRing } from '@/components/ProgressRing'
 import type { AchievementId } from '@/domain/achievements'
 import { getLetter } from '@/domain/letters'
@@ -9,7 +9,7 @@ import { useTheme } from '@/theme/ThemeProvider'
 import type { Tone } from '@/theme/tokens'
 
 /** `rank` shapes the medal: a disc, a hexagon, then a twelve-pointed seal for the hardest. */
-type BadgeStyle = { tone: Tone; rank: 1 | 2 | 3 } & ({ icon: string } | { letterId: string })
+type BadgeStyle = { tone: Tone; rank: 1 | 2 | 3 } & ({ icon: IconName } | { letterId: string })
 
 export const BADGE_STYLES: Record<AchievementId, BadgeStyle> = {
   firstLetter: { icon: 'pen-nib', tone: 'green', rank: 1 },

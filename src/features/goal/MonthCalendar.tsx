@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
-import { Icon } from '@/components/Icon'
+import { Icon, type IconName } from '@/components/Icon'
 import { Surface } from '@/components/Surface'
 import { ThemedText } from '@/components/ThemedText'
 import type { DailyProgress } from '@/domain/dailyProgress'
@@ -12,7 +12,7 @@ import { useTheme } from '@/theme/ThemeProvider'
 import { FIXED_SHAPE_MAX_SCALE, useLayout } from '@/theme/useLayout'
 import { DayMarker, findShownDay, getDayLabel } from './DayMarker'
 
-type PageButtonProps = { icon: string; label: string; disabled: boolean; onPress(): void }
+type PageButtonProps = { icon: IconName; label: string; disabled: boolean; onPress(): void }
 
 function PageButton({ icon, label, disabled, onPress }: PageButtonProps) {
   return (

@@ -1,3 +1,4 @@
+import type { IconName } from '@/components/Icon'
 import { ATTEMPT_MODES } from '@/domain/attempt'
 import type { PointSource } from '@/domain/dailyProgress'
 import type { Tone } from '@/theme/tokens'
@@ -5,7 +6,7 @@ import type { Tone } from '@/theme/tokens'
 export const POINT_SOURCES: PointSource[] = [...ATTEMPT_MODES, 'flashcards']
 
 /** Each way of practising has one icon and one tone throughout the app. */
-export const POINT_SOURCE_STYLES: Record<PointSource, { icon: string; tone: Tone }> = {
+export const POINT_SOURCE_STYLES: Record<PointSource, { icon: IconName; tone: Tone }> = {
   trace: { icon: 'pen-nib', tone: 'blue' },
   memory: { icon: 'brain', tone: 'purple' },
   listening: { icon: 'headphones', tone: 'blue' },

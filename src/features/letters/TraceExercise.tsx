@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionPair } from '@/components/ActionPair'
+import { ActionPair, type Action } from '@/components/ActionPair'
 import { getNextLetter, type Letter } from '@/domain/letters'
 import type { Exercise } from '@/domain/practiceSession'
 import { GoalCelebration } from '@/features/goal/GoalCelebration'
@@ -35,8 +35,12 @@ export function TraceExercise({ letter, isEmbedded }: { letter: Letter; isEmbedd
       setIsCelebrating(selectIsCelebrationDue(readState()))
       action()
     }
-    const retry = { label: t('common.tryAgain'), icon: 'rotate-left', onPress: leaveResult(clearPad) }
-    const next = { label: t('pad.nextLetter'), icon: 'arrow-right', onPress: leaveResult(openNextLetter) }
+    const retry: Action = { label: t('common.tryAgain'), icon: 'rotate-left', onPress: leaveResult(clearPad) }
+    const next: Action = {
+      label: t('pad.nextLetter'),
+      icon: 'arrow-right',
+      onPress: leaveResult(openNextLetter),
+    }
     return isPraised(result) ? (
       <ActionPair primary={next} secondary={retry} />
     ) : (

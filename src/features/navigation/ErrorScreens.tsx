@@ -1,7 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionPair } from '@/components/ActionPair'
+import { ActionPair, type Action } from '@/components/ActionPair'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { PaperTile } from '@/components/PaperTile'
@@ -30,7 +30,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => logger.logError('A screen failed to render', error), [error, logger])
 
   // Retrying alone would be a dead end for a screen that fails every time.
-  const goHome = { label: t('notFound.action'), icon: 'house', onPress: () => router.dismissTo('/') }
+  const goHome: Action = { label: t('notFound.action'), icon: 'house', onPress: () => router.dismissTo('/') }
   return (
     <ScreenLayout
       footer={<ActionPair primary={{ label: t('common.tryAgain'), onPress: retry }} secondary={goHome} />}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import type { Action } from '@/components/ActionPair'
 import { GAME_ROUND_LENGTH, pickGameLetters } from '@/domain/letterQueues'
 import { LETTERS, type Letter } from '@/domain/letters'
 import { createExercises } from '@/domain/practiceSession'
@@ -16,7 +17,7 @@ export function GameRound({ game, letters }: { game: WritingGame; letters: Lette
     // In gojūon order a listener could guess the next letter.
     return createExercises(game === 'listening' ? shuffleItems(roundLetters, random) : roundLetters, game)
   })
-  const repeatAction = { label: t('round.playAgain'), icon: 'rotate-left', onPress: restartRound }
+  const repeatAction: Action = { label: t('round.playAgain'), icon: 'rotate-left', onPress: restartRound }
   return <WritingRound key={roundKey} mode={game} exercises={items} repeatAction={repeatAction} />
 }
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import type { Action } from '@/components/ActionPair'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { PaperTile } from '@/components/PaperTile'
@@ -51,7 +52,11 @@ export function ReviewScreen() {
   if (items.length === 0 || !nextDate) return <EmptyReview nextDate={nextDate} />
 
   const count = getNextBatch(state).length
-  const nextBatchAction = { label: t('review.nextBatch', { count }), icon: 'forward', onPress: restartRound }
+  const nextBatchAction: Action = {
+    label: t('review.nextBatch', { count }),
+    icon: 'forward',
+    onPress: restartRound,
+  }
   return (
     <WritingRound
       key={roundKey}

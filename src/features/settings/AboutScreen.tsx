@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import type { IconName } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
 import { ListSection } from '@/components/ListSection'
 import { PaperTile } from '@/components/PaperTile'
@@ -18,7 +19,7 @@ const CREDITS = [
   { key: 'icons', icon: 'icons' },
 ] as const
 
-function Paragraph({ icon, tone, title, text }: { icon: string; tone: Tone; title: string; text: string }) {
+function Paragraph({ icon, tone, title, text }: { icon: IconName; tone: Tone; title: string; text: string }) {
   const { isStacked } = useLayout()
   return (
     <View className="flex-row gap-3 py-3">

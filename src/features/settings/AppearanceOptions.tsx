@@ -7,7 +7,7 @@ import { LANGUAGES, THEME_SETTINGS } from '@/domain/settings'
 import { getTranslator } from '@/i18n/translations'
 import { useLearnerActions, useLearnerStore } from '@/providers/contexts'
 
-const THEME_ICONS = { system: 'circle-half-stroke', light: 'sun', dark: 'moon' }
+const THEME_ICONS = { system: 'circle-half-stroke', light: 'sun', dark: 'moon' } as const
 
 /** Each language is named in itself. */
 export function LanguageOptions() {

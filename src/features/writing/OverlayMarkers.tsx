@@ -5,7 +5,7 @@ import { ThemedText } from '@/components/ThemedText'
 import type { OverlayMarker } from './getOverlay'
 import { PaperMarker } from './PaperMarker'
 
-const MARKER_ICONS = { lift: 'hand', continue: 'link', remove: 'xmark' }
+const MARKER_ICONS = { lift: 'hand', continue: 'link', remove: 'xmark' } as const
 const LABEL_GAP = 0.05
 
 /** Shows where to lift the finger, where to keep it down and what to leave out. Each kind is named once. */

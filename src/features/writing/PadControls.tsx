@@ -45,7 +45,7 @@ export function PadControls({ state }: { state: ExerciseState }) {
   const editActions = [
     { icon: 'rotate-left', label: t('pad.undo'), onPress: state.undoStroke, disabled },
     { icon: 'eraser', label: t('pad.clear'), onPress: state.clearPad, disabled },
-  ]
+  ] as const
   // お and を sound the same.
   const homophone =
     kind === 'listening' && (letter.reading === 'o' || letter.reading === 'wo') && letter.reading
