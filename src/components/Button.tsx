@@ -40,12 +40,7 @@ export function Button({
       contentClassName="flex-row items-center justify-center gap-2 px-4 py-2"
     >
       {icon && <Icon name={icon} size={15} color={color} />}
-      <ThemedText
-        weight="black"
-        color={color}
-        maxFontSizeMultiplier={BUTTON_MAX_SCALE}
-        className="shrink text-center"
-      >
+      <ThemedText weight="black" color={color} maxScale={BUTTON_MAX_SCALE} className="shrink text-center">
         {label}
       </ThemedText>
     </PressableSurface>

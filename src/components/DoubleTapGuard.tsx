@@ -10,5 +10,9 @@ export function DoubleTapGuard({ children }: PropsWithChildren) {
     const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_TIMEOUT_MS)
     return () => clearTimeout(timer)
   }, [])
-  return <View pointerEvents={isEnabled ? 'auto' : 'none'}>{children}</View>
+  return (
+    <View collapsable={false} pointerEvents={isEnabled ? 'auto' : 'none'}>
+      {children}
+    </View>
+  )
 }

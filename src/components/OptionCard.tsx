@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { useLayout } from '@/theme/useLayout'
 import { Icon } from './Icon'
 import { PressableSurface } from './PressableSurface'
 import { ThemedText } from './ThemedText'
@@ -14,6 +15,7 @@ type OptionCardProps = {
 
 /** One radio button of a group. */
 export function OptionCard({ title, detail, leading, isSelected, onSelect }: OptionCardProps) {
+  const { isStacked } = useLayout()
   return (
     <PressableSurface
       role="radio"
@@ -23,7 +25,7 @@ export function OptionCard({ title, detail, leading, isSelected, onSelect }: Opt
       onPress={onSelect}
       contentClassName="flex-row items-center gap-3 p-4"
     >
-      {leading}
+      {!isStacked && leading}
       <View className="flex-1">
         <ThemedText weight="black">{title}</ThemedText>
         {detail && (

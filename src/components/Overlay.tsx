@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react'
-import { Modal } from 'react-native'
+import { Modal, View } from 'react-native'
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider'
 
 type OverlayProps = PropsWithChildren<{ /** Called by Android's back button. */ onClose(): void }>
@@ -15,7 +15,9 @@ export function Overlay({ onClose, children }: OverlayProps) {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <ThemeProvider theme={useTheme()}>{children}</ThemeProvider>
+      <View collapsable={false} className="flex-1" onAccessibilityEscape={onClose}>
+        <ThemeProvider theme={useTheme()}>{children}</ThemeProvider>
+      </View>
     </Modal>
   )
 }

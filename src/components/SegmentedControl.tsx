@@ -27,7 +27,9 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             onPress={() => onSelect(value)}
             className="min-h-11 flex-auto p-0.5 active:opacity-70"
           >
+            {/* Android drops borderRadius from a flattened view that later gets a backgroundColor. */}
             <View
+              collapsable={false}
               className="grow items-center justify-center rounded-[22px] px-2 py-1"
               style={{ backgroundColor: isSelected ? selectedColor : 'transparent' }}
             >

@@ -38,7 +38,7 @@ export function Stepper({ value, min, max, decreaseLabel, increaseLabel, onChang
   return (
     <View className="flex-row items-center">
       <IconButton icon="minus" label={decreaseLabel} {...getStepProps(-1)} />
-      <ThemedText aria-live="polite" size={24} weight="black" className="min-w-12 px-2 text-center">
+      <ThemedText size={24} weight="black" className="min-w-12 px-2 text-center">
         {value}
       </ThemedText>
       <IconButton icon="plus" label={increaseLabel} {...getStepProps(1)} />

@@ -12,7 +12,7 @@ export const deviceSystem: OperatingSystem = {
   getLanguageCode: () => getLocales()[0].languageCode,
   getAppVersion: () => Constants.expoConfig?.version ?? '',
   openSettings: () => Linking.openSettings(),
-  announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
+  announceText: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
 
   addForegroundListener(listener) {
     const subscription = AppState.addEventListener('change', (appState) => {

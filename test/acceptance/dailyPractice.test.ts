@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { answerFlashcards, checkDrawing, getStrokes, writeLetters } from '../support/learnerInput'
-import { advanceTime, pressControl, renderApp } from '../support/renderApp'
+import { advanceTime, openTab, pressControl, renderApp } from '../support/renderApp'
 
 /** Scrolls the virtualized table to its end and returns the label of every row seen. */
 async function collectTableRows() {
@@ -33,7 +33,7 @@ test('check 1: a fresh install with goal 5 starts from zero', async () => {
   expect(screen.getByRole('button', { name: /^Daily goal: 0 of 5/ })).toBeOnTheScreen()
   expect(screen.getByText('No reviews due')).toBeOnTheScreen()
 
-  await pressControl('Stats', 'tab')
+  await openTab('Stats')
   const rows = await collectTableRows()
   expect(rows.filter((label) => label.endsWith('Drawn 0, Best 0, Average 0'))).toHaveLength(92)
 })

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { writeLetters } from '../support/learnerInput'
-import { pressControl, renderApp } from '../support/renderApp'
+import { openTab, pressControl, renderApp } from '../support/renderApp'
 
 test('check 9: a denied permission shows the banner, whose button opens the system settings', async () => {
   const { services } = await renderApp('/settings')
@@ -14,13 +14,13 @@ test('check 9: a denied permission shows the banner, whose button opens the syst
 
 test('check 10: Bulgarian applies at once, and readings stay in romaji', async () => {
   await renderApp('/alphabets')
-  await pressControl('Settings', 'tab')
+  await openTab('Settings')
   await pressControl('Language, English')
   await pressControl('Български', 'radio')
   await pressControl('Затвори')
   expect(screen.getByRole('switch', { name: 'Напомняне' })).toBeOnTheScreen()
 
-  await pressControl('Азбуки', 'tab')
+  await openTab('Азбуки')
   expect(screen.getByRole('button', { name: 'ka, Хирагана, още не е писана' })).toBeOnTheScreen()
 })
 

@@ -80,6 +80,15 @@ describe('the celebration', () => {
     expect(queryCelebration()).toBeNull()
   })
 
+  test('comes before leaving the Trace Pad after the last letter', async () => {
+    const app = await renderApp('/trace/hira_n')
+    await act(async () => app.getState().actions.setDailyGoal(1))
+    await checkDrawing(getStrokes('hira_n'))
+    await pressControl('Next letter')
+    await pressControl('Continue')
+    expect(app.getPathname()).toBe('/alphabets')
+  })
+
   test('waits on the Trace Pad until the result has been read', async () => {
     const app = await renderApp('/trace/hira_ka')
     await act(async () => app.getState().actions.setDailyGoal(1))

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { createFailingStorage } from '../../dev/fakes/createFailingStorage'
 import { checkDrawing, getStrokes } from '../support/learnerInput'
-import { advanceTime, createServices, pressControl, renderApp } from '../support/renderApp'
+import { advanceTime, createServices, openTab, pressControl, renderApp } from '../support/renderApp'
 
 describe('onboarding', () => {
   test.each([
@@ -77,6 +77,14 @@ describe('reminders', () => {
     expect(app.getPathname()).toBe('/')
   })
 
+  test('a tap closes an open sheet', async () => {
+    const { services } = await renderApp('/settings')
+    await pressControl('Reset progress')
+    await act(async () => services.system.emitReminderTap())
+    await advanceTime()
+    expect(screen.queryByText('Reset all progress?', { includeHiddenElements: true })).toBeNull()
+  })
+
   test('a tap that launches the app opens Home', async () => {
     const services = createServices()
     services.system.addReminderTapListener = (listener) => {
@@ -100,7 +108,7 @@ describe('Reset progress', () => {
     await renderApp('/settings', { fixture: 'month' })
     await pressControl('Reset progress')
     await pressControl('Delete my progress')
-    await pressControl('Home', 'tab')
+    await openTab('Home')
     expect(screen.getByText('Let’s begin')).toBeOnTheScreen()
   })
 })

@@ -3,7 +3,7 @@ import { ACHIEVEMENTS } from '@/domain/achievements'
 import { BADGE_STYLES } from '@/features/achievements/AchievementBadge'
 import * as scoreTones from '@/theme/getScoreTone'
 import { checkDrawing, drawStrokes, getStrokes } from '../support/learnerInput'
-import { advanceTime, pressControl, renderApp } from '../support/renderApp'
+import { advanceTime, openTab, pressControl, renderApp } from '../support/renderApp'
 
 const getFirstRowLabel = () =>
   screen.getAllByRole('button', { name: /, Drawn \d/ })[0].props.accessibilityLabel
@@ -29,7 +29,7 @@ describe('Stats', () => {
 
   test('Check renders no row or cell of the hidden tabs', async () => {
     await renderApp('/stats', { fixture: 'month' })
-    await pressControl('Alphabets', 'tab')
+    await openTab('Alphabets')
     await pressControl(/^ka, Hiragana/)
     await pressControl('Practice')
     await drawStrokes(getStrokes('hira_ka').slice(0, 2))

@@ -26,7 +26,9 @@ test('openSettings opens the system settings of the app', async () => {
 
 test('announceText reaches the screen reader', () => {
   deviceSystem.announceText('Score 85')
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Score 85')
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Score 85', {
+    queue: true,
+  })
 })
 
 test.each<[AppStateStatus, number]>([

@@ -3,6 +3,7 @@ import { renderRouter } from 'expo-router/testing-library'
 import { Profiler } from 'react'
 import { Dimensions } from 'react-native'
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard'
+import { TAB_ROLE } from '@/features/navigation/TabNavigator'
 import { ApplicationRoot } from '@/providers/ApplicationRoot'
 import { createLearnerStore } from '@/stores/createLearnerStore'
 import { startLearnerStore } from '@/stores/startLearnerStore'
@@ -26,6 +27,8 @@ export async function pressControl(name, role = 'button') {
   await userEvent.press(screen.getByRole(role, { name }))
   await advanceTime()
 }
+
+export const openTab = (name) => pressControl(name, TAB_ROLE)
 
 /** `fixture: null` is a first launch. */
 export function createServices({ fixture = 'empty', ...options } = {}) {

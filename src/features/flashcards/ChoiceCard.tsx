@@ -44,11 +44,7 @@ export function ChoiceCard({ letter, number, status, glyphSize, onPress }: Choic
         >
           <Glyph letter={letter} size={glyphSize} />
           {/* The line keeps its height before the answer, so the cards do not jump. */}
-          <ThemedText
-            weight="black"
-            color={isMarked ? tone : 'secondary'}
-            maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}
-          >
+          <ThemedText weight="black" color={isMarked ? tone : 'secondary'} maxScale={FIXED_SHAPE_MAX_SCALE}>
             {status === 'open' ? ' ' : letter.reading}
           </ThemedText>
         </View>

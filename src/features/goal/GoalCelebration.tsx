@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router'
-import { useEffect } from 'react'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
@@ -11,7 +11,13 @@ import { ScreenLayout } from '@/components/ScreenLayout'
 import { Stamp } from '@/components/Stamp'
 import { Surface } from '@/components/Surface'
 import { ThemedText } from '@/components/ThemedText'
-import { useAnnouncement, useLearnerActions, useLearnerStore, useServices } from '@/providers/contexts'
+import {
+  useAnnouncement,
+  useLearnerActions,
+  useLearnerStore,
+  useServices,
+  useStateReader,
+} from '@/providers/contexts'
 import { selectIsCelebrationDue, selectStreak, selectTodayProgress } from '@/stores/selectors'
 import { useLayout } from '@/theme/useLayout'
 import { WeekStrip } from './WeekStrip'
@@ -70,7 +76,15 @@ export function GoalCelebration({ onClose }: { onClose?(): void }) {
 
 /** Celebrates a goal that was met elsewhere, such as in a round left early, once this screen is in front. */
 export function DueGoalCelebration() {
-  const isFocused = useIsFocused()
+  const readState = useStateReader()
+  const [canPresent, setCanPresent] = useState(false)
+  // iOS cannot present a Modal while ReadProblemSheet is open or closing, so that case waits for the next focus.
+  useFocusEffect(
+    useCallback(() => {
+      setCanPresent(readState().readProblem === null)
+      return () => setCanPresent(false)
+    }, [readState]),
+  )
   const isDue = useLearnerStore(selectIsCelebrationDue)
-  return isFocused && isDue ? <GoalCelebration /> : null
+  return canPresent && isDue ? <GoalCelebration /> : null
 }

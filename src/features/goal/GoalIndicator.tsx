@@ -12,7 +12,7 @@ export function GoalIndicator({ isCompact = false }: { isCompact?: boolean }) {
   if (isCompact) {
     return (
       <GoalRing day={day} size={40}>
-        <ThemedText size={12} weight="black" maxFontSizeMultiplier={1}>
+        <ThemedText size={12} weight="black" maxScale={1}>
           {day.attemptsCount}
         </ThemedText>
       </GoalRing>
@@ -23,7 +23,7 @@ export function GoalIndicator({ isCompact = false }: { isCompact?: boolean }) {
       <GoalRing day={day} size={30}>
         {day.goalMet && <Icon name="check" size={12} color="green" />}
       </GoalRing>
-      <ThemedText aria-hidden weight="black" maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}>
+      <ThemedText aria-hidden weight="black" maxScale={FIXED_SHAPE_MAX_SCALE}>
         {day.attemptsCount}/{day.goalAtThatDay}
       </ThemedText>
     </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { Stepper } from '@/components/Stepper'
 import { ThemedText } from '@/components/ThemedText'
 import { MAX_DAILY_GOAL, MIN_DAILY_GOAL } from '@/domain/settings'
+import { useServices } from '@/providers/contexts'
 import { useLayout } from '@/theme/useLayout'
 
 type GoalStepperProps = { title: string; detail: string; goal: number; onChange(goal: number): void }
@@ -10,6 +11,13 @@ type GoalStepperProps = { title: string; detail: string; goal: number; onChange(
 export function GoalStepper({ title, detail, goal, onChange }: GoalStepperProps) {
   const { t } = useTranslation()
   const { isStacked } = useLayout()
+  const { system } = useServices()
+
+  function changeGoal(nextGoal: number) {
+    onChange(nextGoal)
+    system.announceText(`${title}: ${nextGoal}`)
+  }
+
   return (
     <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-2'}>
       <View className={isStacked ? '' : 'flex-1'}>
@@ -24,7 +32,7 @@ export function GoalStepper({ title, detail, goal, onChange }: GoalStepperProps)
         max={MAX_DAILY_GOAL}
         decreaseLabel={t('goal.decrease')}
         increaseLabel={t('goal.increase')}
-        onChange={onChange}
+        onChange={changeGoal}
       />
     </View>
   )

@@ -7,6 +7,7 @@ import { ThemedText } from '@/components/ThemedText'
 import type { DailyProgress } from '@/domain/dailyProgress'
 import { addMonths, getMonth, getMonthWeeks, type LocalDate } from '@/domain/localDate'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
+import { useServices } from '@/providers/contexts'
 import type { LearnerData } from '@/stores/learnerState'
 import { useTheme } from '@/theme/ThemeProvider'
 import { FIXED_SHAPE_MAX_SCALE, useLayout } from '@/theme/useLayout'
@@ -43,7 +44,7 @@ function DayCell({ localDate, day, isToday, isSelected, onSelect }: DayCellProps
   const size = useLayout().width < 360 ? 31 : 35
   const color = !day ? 'secondary' : day.goalMet ? 'onFill' : isToday ? 'blue' : 'primary'
   const dayNumber = (
-    <ThemedText size={14} weight={day ? 'black' : 'bold'} color={color} maxFontSizeMultiplier={1.1}>
+    <ThemedText size={14} weight={day ? 'black' : 'bold'} color={color} maxScale={1.1}>
       {Number(localDate.slice(-2))}
     </ThemedText>
   )
@@ -81,10 +82,17 @@ type MonthCalendarProps = {
 export function MonthCalendar({ state, selectedDate, onSelect }: MonthCalendarProps) {
   const { t } = useTranslation()
   const formatDate = useDateFormatter()
+  const { system } = useServices()
   const { today, progress } = state
   const [month, setMonth] = useState(getMonth(today))
   const firstMonth = getMonth(progress.dailyHistory[0]?.localDate ?? today)
   const weeks = getMonthWeeks(month)
+
+  function moveMonth(monthCount: number) {
+    const nextMonth = addMonths(month, monthCount)
+    setMonth(nextMonth)
+    system.announceText(formatDate(nextMonth, 'month'))
+  }
 
   return (
     <Surface className="px-1.5 pb-2 pt-1">
@@ -93,16 +101,16 @@ export function MonthCalendar({ state, selectedDate, onSelect }: MonthCalendarPr
           icon="chevron-left"
           label={t('history.previousMonth')}
           disabled={month <= firstMonth}
-          onPress={() => setMonth(addMonths(month, -1))}
+          onPress={() => moveMonth(-1)}
         />
-        <ThemedText role="heading" aria-live="polite" weight="black" className="flex-1 text-center">
+        <ThemedText role="heading" weight="black" className="flex-1 text-center">
           {formatDate(month, 'month')}
         </ThemedText>
         <PageButton
           icon="chevron-right"
           label={t('history.nextMonth')}
           disabled={month >= getMonth(today)}
-          onPress={() => setMonth(addMonths(month, 1))}
+          onPress={() => moveMonth(1)}
         />
       </View>
       <View aria-hidden className="flex-row pb-1">
@@ -111,7 +119,7 @@ export function MonthCalendar({ state, selectedDate, onSelect }: MonthCalendarPr
             key={localDate}
             size={12}
             color="secondary"
-            maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}
+            maxScale={FIXED_SHAPE_MAX_SCALE}
             className="flex-1 text-center"
           >
             {formatDate(localDate, 'weekdayInitial')}

@@ -11,17 +11,14 @@ export function StreakPill({ dayCount, isLit }: { dayCount: number; isLit: boole
   const { colors, tones } = useTheme()
   return (
     <View
+      accessible
       role="img"
       aria-label={t('goal.streakLabel', { count: dayCount })}
       className="min-h-9 flex-row items-center gap-1.5 rounded-full px-3"
       style={{ backgroundColor: isLit ? tones.orange.tint : colors.inset }}
     >
       <Icon name="fire" size={17} color="muted" fill={isLit ? 'orange' : undefined} />
-      <ThemedText
-        weight="black"
-        color={isLit ? 'orange' : 'secondary'}
-        maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}
-      >
+      <ThemedText weight="black" color={isLit ? 'orange' : 'secondary'} maxScale={FIXED_SHAPE_MAX_SCALE}>
         {dayCount}
       </ThemedText>
     </View>

@@ -28,7 +28,7 @@ export function WeekStrip({ state }: { state: LearnerData }) {
               size={12}
               weight={isToday ? 'black' : 'bold'}
               color={isToday ? 'blue' : 'secondary'}
-              maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}
+              maxScale={FIXED_SHAPE_MAX_SCALE}
             >
               {formatDate(localDate, 'weekdayInitial')}
             </ThemedText>

@@ -50,14 +50,16 @@ export function GoalCard({ state, streak }: { state: LearnerData; streak: Streak
         onPress={() => router.navigate('/goal')}
         className={`items-center gap-3.5 active:opacity-60 ${isVertical ? 'grow justify-center' : 'flex-row'}`}
       >
-        <GoalRing day={day} size={ringSize}>
-          <ThemedText size={32} weight="black" maxFontSizeMultiplier={1.2} className="-my-1">
-            {done}
-          </ThemedText>
-          <ThemedText size={14} color="secondary" maxFontSizeMultiplier={isVertical ? 1.5 : 1.1}>
-            {t('goal.ofGoal', { goal })}
-          </ThemedText>
-        </GoalRing>
+        <View aria-hidden>
+          <GoalRing day={day} size={ringSize}>
+            <ThemedText size={32} weight="black" maxScale={1.2} className="-my-1">
+              {done}
+            </ThemedText>
+            <ThemedText size={14} color="secondary" maxScale={isVertical ? 1.5 : 1.1}>
+              {t('goal.ofGoal', { goal })}
+            </ThemedText>
+          </GoalRing>
+        </View>
         <View className={`gap-0.5 ${isVertical ? 'max-w-full items-center' : 'flex-1'}`}>
           <ThemedText size={20} weight="black" className={isVertical ? 'text-center' : ''}>
             {title}

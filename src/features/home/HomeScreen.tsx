@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { Pressable } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { Columns, useColumnsMaxWidth } from '@/components/Columns'
 import { ScreenLayout } from '@/components/ScreenLayout'
 import { ScreenTitle } from '@/components/ScreenTitle'
@@ -36,7 +36,9 @@ export function HomeScreen() {
         onPress={() => router.navigate('/goal')}
         className="min-h-11 justify-center active:opacity-60"
       >
-        <StreakPill dayCount={streak.current} isLit={selectTodayProgress(state).attemptsCount > 0} />
+        <View aria-hidden>
+          <StreakPill dayCount={streak.current} isLit={selectTodayProgress(state).attemptsCount > 0} />
+        </View>
       </Pressable>
     </>
   )

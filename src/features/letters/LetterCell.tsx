@@ -21,7 +21,7 @@ export const LetterCell = memo(function LetterCell({ letter, stat }: LetterCellP
   const { tones } = useTheme()
   const { isTablet } = useLayout()
   const status = stat ? t('alphabets.bestScore', { score: stat.bestScore }) : t('letter.neverDrawn')
-  const textProps = { size: isTablet ? 14 : 12, maxFontSizeMultiplier: CELL_MAX_SCALE } as const
+  const textProps = { size: isTablet ? 14 : 12, maxScale: CELL_MAX_SCALE } as const
   return (
     <PressableSurface
       label={`${getLetterLabel(t, letter)}, ${status}`}

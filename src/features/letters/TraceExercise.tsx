@@ -15,7 +15,7 @@ export function TraceExercise({ letter, isEmbedded }: { letter: Letter; isEmbedd
   const { t } = useTranslation()
   const readState = useStateReader()
   const [firstLetter] = useState(letter)
-  const [isCelebrating, setIsCelebrating] = useState(false)
+  const [deferredAction, setDeferredAction] = useState<(() => void) | null>(null)
 
   // The learner has just seen the first letter in detail. An undrawn one reached by Next letter needs its demo.
   const exercise = useMemo((): Exercise => {
@@ -29,11 +29,16 @@ export function TraceExercise({ letter, isEmbedded }: { letter: Letter; isEmbedd
     else router.dismissTo({ pathname: '/alphabets', params: { script: letter.script } })
   }
 
+  function closeCelebration() {
+    setDeferredAction(null)
+    deferredAction?.()
+  }
+
   function renderActions(result: ExerciseResult, clearPad: () => void) {
     // The celebration waits until the learner has read the result.
     const leaveResult = (action: () => void) => () => {
-      setIsCelebrating(selectIsCelebrationDue(readState()))
-      action()
+      if (selectIsCelebrationDue(readState())) setDeferredAction(() => action)
+      else action()
     }
     const retry: Action = { label: t('common.tryAgain'), icon: 'rotate-left', onPress: leaveResult(clearPad) }
     const next: Action = {
@@ -51,7 +56,7 @@ export function TraceExercise({ letter, isEmbedded }: { letter: Letter; isEmbedd
   return (
     <>
       <WritingExercise exercise={exercise} isEmbedded={isEmbedded} renderActions={renderActions} />
-      {isCelebrating && <GoalCelebration onClose={() => setIsCelebrating(false)} />}
+      {deferredAction && <GoalCelebration onClose={closeCelebration} />}
     </>
   )
 }

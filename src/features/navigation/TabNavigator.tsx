@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { ThemedText } from '@/components/ThemedText'
 import { useTheme } from '@/theme/ThemeProvider'
@@ -8,6 +8,9 @@ import { MAX_WIDTHS } from '@/theme/useLayout'
 
 /** Four Bulgarian labels still fit a 320 pt screen at this scale. */
 const TAB_LABEL_MAX_SCALE = 1.15
+
+/** VoiceOver has no trait for the tab role, and would not announce a control. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
 const TABS = [
   { name: 'index', icon: 'house' },
@@ -31,19 +34,21 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
           return (
             <Pressable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               aria-label={t(`tabs.${name}`)}
               onPress={() => navigateToTab(state.routes[index].key)}
               className="flex-auto items-center gap-0.5 pt-2 active:opacity-60"
             >
+              {/* Android drops borderRadius from a flattened view that later gets a backgroundColor. */}
               <View
+                collapsable={false}
                 className="h-9 w-14 items-center justify-center rounded-2xl"
                 style={{ backgroundColor: isSelected ? selectedTint : 'transparent' }}
               >
                 <Icon name={icon} size={19} color={color} />
               </View>
-              <ThemedText size={12} weight="black" color={color} maxFontSizeMultiplier={TAB_LABEL_MAX_SCALE}>
+              <ThemedText size={12} weight="black" color={color} maxScale={TAB_LABEL_MAX_SCALE}>
                 {t(`tabs.${name}`)}
               </ThemedText>
             </Pressable>

@@ -50,10 +50,10 @@ function ToastCard({ toast }: { toast: Toast }) {
           <IconTile {...messageStyle} size={42} />
         )}
         <View className="flex-1">
-          <ThemedText weight="black" maxFontSizeMultiplier={TOAST_MAX_SCALE}>
+          <ThemedText weight="black" maxScale={TOAST_MAX_SCALE}>
             {title}
           </ThemedText>
-          <ThemedText size={14} maxFontSizeMultiplier={TOAST_MAX_SCALE}>
+          <ThemedText size={14} maxScale={TOAST_MAX_SCALE}>
             {message}
           </ThemedText>
         </View>

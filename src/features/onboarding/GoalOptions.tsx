@@ -28,7 +28,7 @@ export function GoalOptions({ goal, onChange }: { goal: number; onChange(goal: n
             detail={`${t('onboarding.perDay', { goal: preset.goal })} · ${getDuration(preset.goal)}`}
             leading={
               <ProgressRing fraction={preset.goal / FULL_RING_GOAL} size={48} thickness={6} tone="blue">
-                <ThemedText weight="black" maxFontSizeMultiplier={1}>
+                <ThemedText weight="black" maxScale={1}>
                   {preset.goal}
                 </ThemedText>
               </ProgressRing>

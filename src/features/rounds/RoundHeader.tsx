@@ -20,7 +20,7 @@ export function RoundHeader({ index, completedCount, total }: RoundHeaderProps) 
         className="flex-1 flex-row items-center gap-3"
       >
         <ProgressBar fraction={completedCount / total} className="flex-1" />
-        <ThemedText weight="black" maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}>
+        <ThemedText weight="black" maxScale={FIXED_SHAPE_MAX_SCALE}>
           {index + 1}/{total}
         </ThemedText>
       </View>

@@ -21,7 +21,7 @@ export function LanguageOptions() {
           title={getTranslator(language)('languageName')}
           leading={
             <View className="h-11 w-11 items-center justify-center rounded-[14px] bg-inset">
-              <ThemedText weight="black" color="blue" maxFontSizeMultiplier={1}>
+              <ThemedText weight="black" color="blue" maxScale={1}>
                 {getTranslator(language)('languageCode')}
               </ThemedText>
             </View>

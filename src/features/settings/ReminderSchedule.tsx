@@ -1,9 +1,9 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { ListItem } from '@/components/ListItem'
 import { ThemedText } from '@/components/ThemedText'
 import { getWeekDates, getWeekday } from '@/domain/localDate'
+import { useSheetState } from '@/features/navigation/useSheetState'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import { useLearnerActions, useLearnerStore, useServices } from '@/providers/contexts'
 import { useTheme } from '@/theme/ThemeProvider'
@@ -14,10 +14,10 @@ export function TimeField() {
   const { TimePicker } = useServices()
   const { updateSettings } = useLearnerActions()
   const time = useLearnerStore((state) => state.settings.reminderTime)
-  const [isPicking, setIsPicking] = useState(false)
+  const { sheetName, openSheet, closeSheet } = useSheetState<'time'>()
 
   function saveTime(reminderTime: string) {
-    setIsPicking(false)
+    closeSheet()
     updateSettings({ reminderTime })
   }
 
@@ -28,15 +28,10 @@ export function TimeField() {
         tone="orange"
         label={t('settings.time')}
         value={time}
-        onPress={() => setIsPicking(true)}
+        onPress={() => openSheet('time')}
       />
-      {isPicking && (
-        <TimePicker
-          title={t('settings.timeTitle')}
-          time={time}
-          onConfirm={saveTime}
-          onCancel={() => setIsPicking(false)}
-        />
+      {sheetName && (
+        <TimePicker title={t('settings.timeTitle')} time={time} onConfirm={saveTime} onCancel={closeSheet} />
       )}
     </>
   )
@@ -69,7 +64,7 @@ export function WeekdayChips() {
               <ThemedText
                 weight={isSelected ? 'black' : 'bold'}
                 color={isSelected ? 'onFill' : 'secondary'}
-                maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}
+                maxScale={FIXED_SHAPE_MAX_SCALE}
               >
                 {formatDate(localDate, 'weekdayInitial')}
               </ThemedText>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { ListItem } from '@/components/ListItem'
@@ -8,6 +7,7 @@ import { ScreenLayout } from '@/components/ScreenLayout'
 import { ScreenTitle } from '@/components/ScreenTitle'
 import { Sheet } from '@/components/Sheet'
 import { GoalControl } from '@/features/goal/GoalControl'
+import { useSheetState } from '@/features/navigation/useSheetState'
 import { useFocusedState } from '@/providers/contexts'
 import { LanguageOptions, ThemeOptions } from './AppearanceOptions'
 import { PermissionBanner } from './PermissionBanner'
@@ -17,8 +17,7 @@ export function SettingsScreen() {
   const { t } = useTranslation()
   const state = useFocusedState()
   const { settings, actions } = state
-  const [openSheet, setOpenSheet] = useState<'goal' | 'theme' | 'language' | 'reset' | null>(null)
-  const closeSheet = () => setOpenSheet(null)
+  const { sheetName, openSheet, closeSheet } = useSheetState<'goal' | 'theme' | 'language' | 'reset'>()
 
   return (
     <ScreenLayout header={<ScreenTitle title={t('tabs.settings')} />}>
@@ -29,7 +28,7 @@ export function SettingsScreen() {
           tone="blue"
           label={t('goal.title')}
           value={String(settings.dailyGoal)}
-          onPress={() => setOpenSheet('goal')}
+          onPress={() => openSheet('goal')}
         />
         <ListItem
           icon="bell"
@@ -47,14 +46,14 @@ export function SettingsScreen() {
           tone="purple"
           label={t('settings.theme')}
           value={t(`settings.themes.${settings.theme}`)}
-          onPress={() => setOpenSheet('theme')}
+          onPress={() => openSheet('theme')}
         />
         <ListItem
           icon="language"
           tone="green"
           label={t('settings.language')}
           value={t('languageName')}
-          onPress={() => setOpenSheet('language')}
+          onPress={() => openSheet('language')}
         />
         <ListItem
           icon="volume-high"
@@ -75,26 +74,26 @@ export function SettingsScreen() {
           icon="trash-can"
           tone="red"
           label={t('settings.reset.label')}
-          onPress={() => setOpenSheet('reset')}
+          onPress={() => openSheet('reset')}
         />
       </ListSection>
 
-      {openSheet === 'goal' && (
+      {sheetName === 'goal' && (
         <Sheet title={t('goal.title')} onClose={closeSheet}>
           <GoalControl state={state} />
         </Sheet>
       )}
-      {openSheet === 'theme' && (
+      {sheetName === 'theme' && (
         <Sheet title={t('settings.theme')} onClose={closeSheet}>
           <ThemeOptions />
         </Sheet>
       )}
-      {openSheet === 'language' && (
+      {sheetName === 'language' && (
         <Sheet title={t('settings.language')} onClose={closeSheet}>
           <LanguageOptions />
         </Sheet>
       )}
-      {openSheet === 'reset' && (
+      {sheetName === 'reset' && (
         <ConfirmSheet
           title={t('settings.reset.title')}
           message={t('settings.reset.message')}

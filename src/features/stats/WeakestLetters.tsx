@@ -31,7 +31,7 @@ function WeakLetterTile({ letter, stat }: DrawnLetter) {
         style={{ backgroundColor: useTheme().tones[tone].tint }}
       >
         <Glyph letter={letter} size={40} />
-        <ThemedText size={14} weight="black" color={tone} maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}>
+        <ThemedText size={14} weight="black" color={tone} maxScale={FIXED_SHAPE_MAX_SCALE}>
           {average}
         </ThemedText>
       </View>

@@ -35,7 +35,7 @@ export function ExercisePrompt({ exercise, state }: { exercise: Exercise; state:
           <ThemedText testID="prompt-reading" role="heading" size={isShort ? 24 : 32} weight="black">
             {isReadingShown ? letter.reading : '?'}
           </ThemedText>
-          <ThemedText size={14} color="secondary" maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}>
+          <ThemedText size={14} color="secondary" maxScale={FIXED_SHAPE_MAX_SCALE}>
             {script}
           </ThemedText>
         </View>

@@ -28,7 +28,7 @@ export function OverlayMarkers({ markers, size }: { markers: OverlayMarker[]; si
         </PaperMarker>
       ))}
       <View aria-hidden className="absolute rounded-full bg-primary px-2.5 py-1" style={[side, { top }]}>
-        <ThemedText size={12} weight="black" color="page" maxFontSizeMultiplier={1}>
+        <ThemedText size={12} weight="black" color="page" maxScale={1}>
           {t(`pad.markers.${kind}`)}
         </ThemedText>
       </View>

@@ -37,7 +37,7 @@ export function PaperMarker({ position, size, tone, children }: PaperMarkerProps
 export function StrokeNumber({ stroke, size, tone }: { stroke: Stroke; size: number; tone: Tone }) {
   return (
     <PaperMarker position={stroke.labelAt} size={size} tone={tone}>
-      <ThemedText size={size < 300 ? 12 : 16} weight="black" color="onFill" maxFontSizeMultiplier={1}>
+      <ThemedText size={size < 300 ? 12 : 16} weight="black" color="onFill" maxScale={1}>
         {stroke.index + 1}
       </ThemedText>
     </PaperMarker>

@@ -6,7 +6,7 @@ import { ThemedText } from '@/components/ThemedText'
 import { getLetter, type Letter } from '@/domain/letters'
 import type { Finding } from '@/domain/scoring/finding'
 import { getLetterLabel } from '@/i18n/letterLabels'
-import { useLayout } from '@/theme/useLayout'
+import { FIXED_SHAPE_MAX_SCALE, useLayout } from '@/theme/useLayout'
 import type { ExerciseResult } from './exerciseResult'
 
 const CHECKS: { name: 'strokes' | 'order' | 'direction'; kinds: Finding['kind'][] }[] = [
@@ -26,7 +26,7 @@ function CheckPill({ label, isPassed }: { label: string; isPassed: boolean }) {
       className="grow flex-row items-center justify-center gap-1.5 rounded-full bg-card px-2 py-1.5"
     >
       <Icon name={isPassed ? 'circle-check' : 'circle-xmark'} size={14} color={isPassed ? 'green' : 'red'} />
-      <ThemedText size={isShort ? 12 : 14} weight="black">
+      <ThemedText size={isShort ? 12 : 14} weight="black" maxScale={FIXED_SHAPE_MAX_SCALE}>
         {label}
       </ThemedText>
     </View>
@@ -45,10 +45,12 @@ function ComparedLetter({ label, letter }: { label: string; letter: Letter }) {
     >
       <Glyph letter={letter} size={isShort ? 34 : 44} />
       <View className="shrink">
-        <ThemedText size={12} color="secondary">
+        <ThemedText size={12} color="secondary" maxScale={FIXED_SHAPE_MAX_SCALE}>
           {label}
         </ThemedText>
-        <ThemedText weight="black">{letter.reading}</ThemedText>
+        <ThemedText weight="black" maxScale={FIXED_SHAPE_MAX_SCALE}>
+          {letter.reading}
+        </ThemedText>
       </View>
     </View>
   )

@@ -12,9 +12,8 @@ import { getResultTone, type ExerciseResult } from './exerciseResult'
 import { getHint } from './getHint'
 import { ResultDetails } from './ResultDetails'
 
-/** Under the pad of a short screen, larger text would push the hint out of view. */
-const SHORT_SCREEN_MAX_SCALE = 1.3
-const TITLE_MAX_SCALE = 1.6
+/** The panel may not cover the pad, so larger text would push the hint out of view. */
+const MAX_SCALES = { short: 1.3, regular: 1.7 }
 
 function ScoreRing({ score, tone, size }: { score: number; tone: Tone; size: number }) {
   const { t } = useTranslation()
@@ -27,7 +26,7 @@ function ScoreRing({ score, tone, size }: { score: number; tone: Tone; size: num
       className="self-start rounded-full bg-card"
     >
       <ProgressRing fraction={shownScore / 100} size={size} thickness={size / 9} tone={tone}>
-        <ThemedText size={size < 64 ? 20 : 24} weight="black" maxFontSizeMultiplier={1}>
+        <ThemedText size={size < 64 ? 20 : 24} weight="black" maxScale={1}>
           {Math.round(shownScore)}
         </ThemedText>
       </ProgressRing>
@@ -44,9 +43,9 @@ export function ResultPanel({ result, actions }: { result: ExerciseResult; actio
   const { title, message } = getHint(t, result)
   useAnnouncement(`${t('result.score', { score })}. ${title}. ${message}`)
 
-  const maxScale = isShort ? SHORT_SCREEN_MAX_SCALE : undefined
+  const maxScale = MAX_SCALES[isShort ? 'short' : 'regular']
   const messageText = (
-    <ThemedText size={14} maxFontSizeMultiplier={maxScale}>
+    <ThemedText size={14} maxScale={maxScale}>
       {message}
     </ThemedText>
   )
@@ -55,12 +54,7 @@ export function ResultPanel({ result, actions }: { result: ExerciseResult; actio
       <View className="flex-row items-center gap-3">
         <ScoreRing score={score} tone={tone} size={isCompact ? 58 : 72} />
         <View className="flex-1">
-          <ThemedText
-            size={isCompact ? 16 : 20}
-            weight="black"
-            color={tone}
-            maxFontSizeMultiplier={maxScale ?? TITLE_MAX_SCALE}
-          >
+          <ThemedText size={isCompact ? 16 : 20} weight="black" color={tone} maxScale={maxScale}>
             {title}
           </ThemedText>
           {!isStacked && messageText}

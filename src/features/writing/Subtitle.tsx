@@ -12,7 +12,7 @@ export function Subtitle({ text, caption }: { text: string; caption: string | un
         size={14}
         weight={caption ? 'black' : 'bold'}
         color={caption ? 'blue' : 'secondary'}
-        maxFontSizeMultiplier={FIXED_SHAPE_MAX_SCALE}
+        maxScale={FIXED_SHAPE_MAX_SCALE}
         className="shrink"
       >
         {caption ?? text}
