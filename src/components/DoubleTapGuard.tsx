@@ -3,16 +3,22 @@ import { View } from 'react-native'
 
 export const DOUBLE_TAP_TIMEOUT_MS = 400
 
-/** Wraps buttons that appear under the finger, so that the second half of a double tap cannot press them. */
-export function DoubleTapGuard({ children }: PropsWithChildren) {
-  const [isEnabled, setIsEnabled] = useState(false)
+/** Covers its parent briefly when mounted, so that the second half of a double tap presses nothing. */
+export function TouchBlocker() {
+  const [isBlocking, setIsBlocking] = useState(true)
   useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_TIMEOUT_MS)
+    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS)
     return () => clearTimeout(timer)
   }, [])
+  return isBlocking ? <View collapsable={false} className="absolute inset-0" /> : null
+}
+
+/** Wraps buttons that appear under the finger. */
+export function DoubleTapGuard({ children }: PropsWithChildren) {
   return (
-    <View collapsable={false} pointerEvents={isEnabled ? 'auto' : 'none'}>
+    <View>
       {children}
+      <TouchBlocker />
     </View>
   )
 }

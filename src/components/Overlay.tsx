@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import { Modal, View } from 'react-native'
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider'
+import { TouchBlocker } from './DoubleTapGuard'
 
 type OverlayProps = PropsWithChildren<{ /** Called by Android's back button. */ onClose(): void }>
 
@@ -17,6 +18,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
     >
       <View collapsable={false} className="flex-1" onAccessibilityEscape={onClose}>
         <ThemeProvider theme={useTheme()}>{children}</ThemeProvider>
+        <TouchBlocker />
       </View>
     </Modal>
   )

@@ -7,7 +7,6 @@ import type { LocalDate, LocalMonth } from '@/domain/localDate'
 
 const PATTERNS = {
   dayAndMonth: 'd MMMM',
-  shortDate: 'd MMM',
   fullDate: 'd MMMM yyyy',
   weekdayAndDate: 'EEEE, d MMMM',
   month: 'LLLL yyyy',

@@ -78,6 +78,7 @@ export const SCENES: Record<string, Scene> = {
   alphabets: { path: '/alphabets', parameters: MONTH },
   'alphabets-katakana': { path: '/alphabets', parameters: { ...EMPTY, script: 'katakana' } },
   letter: { path: '/letter/hira_ka', parameters: MONTH },
+  'letter-look-alikes': { path: '/letter/hira_ne', parameters: MONTH },
   'letter-caption': {
     path: '/letter/kata_ho',
     parameters: { ...EMPTY, audio: 'failing' },
@@ -112,6 +113,11 @@ export const SCENES: Record<string, Scene> = {
   },
   'read-problem': { path: '/', parameters: { ...MONTH, storage: 'unreadable' } },
   'session-new-letter': { path: '/session', parameters: EMPTY },
+  'session-retry': {
+    path: '/session',
+    parameters: EMPTY,
+    prepare: ({ checkDrawing }) => checkDrawing(getStrokes('hira_a').slice(0, 2)),
+  },
   'session-summary': { path: '/session', parameters: MONTH, prepare: ({ writeRound }) => writeRound(3) },
   memory: { path: '/memory', parameters: BEGINNER },
   'memory-result': {

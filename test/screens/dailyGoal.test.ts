@@ -46,6 +46,23 @@ describe('the session', () => {
     expect(await writeLetters(3)).toEqual(['a', 'i', 'u'])
   })
 
+  test('lets a faulty new letter be tried again, as one of its turns', async () => {
+    await renderApp('/session')
+    await checkDrawing(getStrokes('hira_a').slice(0, 1))
+    await pressControl('Try again')
+    expect(screen.getByLabelText('2 of 10')).toBeOnTheScreen()
+    expect(await writeLetters(2)).toEqual(['a', 'i'])
+  })
+
+  test('that crosses midnight credits the new day with its own letters only', async () => {
+    const { services } = await renderApp('/session', { fixture: 'month', now: '2027-05-19T20:59:00Z' })
+    await writeLetters(2)
+    services.clock.setNow('2027-05-19T21:01:00Z')
+    await writeLetters(1)
+    expect(screen.getByText('1 of 10 today')).toBeOnTheScreen()
+    expect(screen.getByText('+1 from this round')).toBeOnTheScreen()
+  })
+
   test('ends in a celebration when exactly the remaining count is written', async () => {
     await renderApp('/', { fixture: 'month' })
     await pressControl('Write 3 more')

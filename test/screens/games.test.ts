@@ -37,6 +37,13 @@ describe('Memory', () => {
     expect(getTodayCounts(app)).toMatchObject({ trace: 1, memory: 0 })
   })
 
+  test('a fault offers Continue and no second try', async () => {
+    await renderApp('/memory')
+    await checkDrawing(getStrokes('hira_a').slice(0, 1))
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull()
+  })
+
   test('a letter in the summary opens for practice', async () => {
     const app = await renderApp('/memory', { fixture: 'beginner' })
     await writeLetters(5)

@@ -5,7 +5,7 @@ import { advanceTime, createServices, openTab, pressControl, renderApp } from '.
 
 describe('onboarding', () => {
   test.each([
-    ['bg', 'Здравей в Nazori'],
+    ['bg', 'Това е Nazori'],
     ['de', 'Welcome to Nazori'],
   ])('device language %s opens with "%s"', async (languageCode, title) => {
     await renderApp('/', { fixture: null, languageCode })

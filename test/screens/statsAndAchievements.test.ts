@@ -55,6 +55,11 @@ describe('Achievements', () => {
     expect(screen.getByLabelText('3-day streak. Practice 3 days in a row. Locked: 2 of 3')).toBeOnTheScreen()
   })
 
+  test('a streak badge counts the current streak, not a lost one', async () => {
+    await renderApp('/achievements', { fixture: 'month', now: '2027-05-22T09:00:00Z' })
+    expect(screen.getByLabelText(/^30-day streak.*Locked: 0 of 30$/)).toBeOnTheScreen()
+  })
+
   test('an unlocked badge gives its date', async () => {
     await renderApp('/achievements', { fixture: 'beginner' })
     expect(screen.getByLabelText(/^First letter.*Unlocked on 17 May 2027$/)).toBeOnTheScreen()
@@ -65,7 +70,7 @@ describe('Achievements', () => {
     await checkDrawing(getStrokes('hira_ka'))
     expect(screen.getByTestId('toast')).toHaveTextContent(/First letter/)
     await advanceTime(3000)
-    expect(screen.getByTestId('toast')).toHaveTextContent(/Score a perfect 100/)
+    expect(screen.getByTestId('toast')).toHaveTextContent(/A perfect 100/)
   })
 
   test('each toast is announced once', async () => {
@@ -75,7 +80,7 @@ describe('Achievements', () => {
     await advanceTime(3000)
     expect(services.system.announcements.filter((text) => text.endsWith('unlocked'))).toEqual([
       'First letter. Achievement unlocked',
-      'Score a perfect 100. Achievement unlocked',
+      'A perfect 100. Achievement unlocked',
     ])
   })
 })

@@ -141,6 +141,12 @@ describe('results', () => {
   })
 })
 
+test('Letter Detail leads to a look-alike', async () => {
+  const app = await renderApp('/letter/kata_n')
+  await pressControl(/^Looks like “so”/)
+  expect(app.getPathname()).toBe('/letter/kata_so')
+})
+
 describe('tablets', () => {
   test('the pad takes at most 70% of the shorter side', async () => {
     await renderApp('/trace/hira_ka', { window: TABLET_WINDOW })

@@ -11,6 +11,7 @@ import { ACHIEVEMENTS, createMetricReader, type AchievementId } from '@/domain/a
 import { BackHeader } from '@/features/navigation/BackButton'
 import { useDateFormatter } from '@/i18n/useDateFormatter'
 import { useFocusedState } from '@/providers/contexts'
+import { selectStreak } from '@/stores/selectors'
 import { useLayout } from '@/theme/useLayout'
 import { AchievementBadge } from './AchievementBadge'
 
@@ -27,7 +28,8 @@ type BadgeEntry = {
 function useBadgeEntries(): BadgeEntry[] {
   const { t } = useTranslation()
   const formatDate = useDateFormatter()
-  const { progress, today } = useFocusedState()
+  const state = useFocusedState()
+  const { progress, today } = state
   const readMetric = createMetricReader(progress, today)
 
   return ACHIEVEMENTS.map(({ id, metric, threshold }) => {
@@ -41,12 +43,14 @@ function useBadgeEntries(): BadgeEntry[] {
       const fullStatus = t('achievements.unlockedOn', { date: formatDate(unlock.localDate, 'fullDate') })
       return {
         ...text,
-        status: formatDate(unlock.localDate, 'shortDate'),
+        status: formatDate(unlock.localDate, 'dayAndMonth'),
         fullStatus,
         lockedFraction: undefined,
       }
     }
-    const done = Math.min(readMetric(metric), threshold)
+    // Only the current streak can still grow to the threshold.
+    const value = metric === 'longestStreak' ? selectStreak(state).current : readMetric(metric)
+    const done = Math.min(value, threshold)
     const status = t('goal.countOfGoal', { done, goal: threshold })
     return {
       ...text,

@@ -6,8 +6,8 @@ import { FeedbackPanel } from '@/components/FeedbackPanel'
 import { ThemedText } from '@/components/ThemedText'
 import type { Letter } from '@/domain/letters'
 import { findLookAlikePair } from '@/domain/lookAlikes'
-import { useAnnouncement, useLearnerStore } from '@/providers/contexts'
 import { usePronunciation } from '@/features/writing/usePronunciation'
+import { useAnnouncement } from '@/providers/contexts'
 
 type AnswerPanelProps = { letter: Letter; chosenLetter: Letter; onContinue(): void }
 
@@ -24,12 +24,8 @@ export function AnswerPanel({ letter, chosenLetter, onContinue }: AnswerPanelPro
   const message = pairKey ? `${verdict} ${t(`lookAlikes.${pairKey}`)}` : verdict
   useAnnouncement(`${title}. ${message}`)
 
-  // The message already names the reading, so silence needs no caption here.
-  const isSoundOn = useLearnerStore((state) => state.settings.soundOn)
-  const playSound = useEffectEvent(usePronunciation(letter).playSound)
-  useEffect(() => {
-    if (isSoundOn) playSound()
-  }, [isSoundOn])
+  const autoplaySound = useEffectEvent(usePronunciation(letter).playIfSoundOn)
+  useEffect(() => autoplaySound(), [])
 
   return (
     <FeedbackPanel tone={tone} actions={<Button label={t('common.continue')} onPress={onContinue} />}>

@@ -5,7 +5,6 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chip'
 import { Confetti } from '@/components/Confetti'
-import { DoubleTapGuard } from '@/components/DoubleTapGuard'
 import { Overlay } from '@/components/Overlay'
 import { ScreenLayout } from '@/components/ScreenLayout'
 import { Stamp } from '@/components/Stamp'
@@ -43,14 +42,9 @@ export function GoalCelebration({ onClose }: { onClose?(): void }) {
     onClose?.()
   }
 
-  const footer = (
-    <DoubleTapGuard>
-      <Button label={t('common.continue')} onPress={closeCelebration} />
-    </DoubleTapGuard>
-  )
   return (
     <Overlay onClose={closeCelebration}>
-      <ScreenLayout footer={footer}>
+      <ScreenLayout footer={<Button label={t('common.continue')} onPress={closeCelebration} />}>
         <View className="grow items-center justify-center gap-3 py-4">
           <Stamp size={isShort ? 140 : 220} />
           <ThemedText role="heading" size={32} weight="black" className="text-center">

@@ -108,7 +108,7 @@ export function GoalChart({ state }: { state: LearnerData }) {
       </View>
       <View className="flex-row justify-between">
         <ThemedText size={12} color="secondary">
-          {formatDate(dates[0], 'shortDate')}
+          {formatDate(dates[0], 'dayAndMonth')}
         </ThemedText>
         <ThemedText size={12} color="secondary">
           {t('history.today')}

@@ -1,6 +1,7 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useRouter } from 'expo-router'
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useRouter, useSegments } from 'expo-router'
 import { useEffect } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
+import { TouchBlocker } from '@/components/DoubleTapGuard'
 import { useLearnerStore, useServices } from '@/providers/contexts'
 import { useTheme } from '@/theme/ThemeProvider'
 import { CrashScreen } from './ErrorScreens'
@@ -9,6 +10,12 @@ import { ToastHost } from './ToastHost'
 
 /** iOS's back swipe would take strokes that start near the edge, so these turn it off. */
 const PRACTICE_ROUTES = ['trace/[letterId]', 'session', 'review', 'memory', 'listening', 'flashcards']
+
+/** Keeps a double tap that opens or closes a screen from pressing something on the next one. */
+function NavigationTouchBlocker() {
+  const [rootSegment] = useSegments()
+  return <TouchBlocker key={rootSegment} />
+}
 
 export function RootNavigator() {
   // Unlike the imported router, this one accepts a call during the first render, as a cold start needs.
@@ -38,6 +45,7 @@ export function RootNavigator() {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
+      <NavigationTouchBlocker />
       <ToastHost />
       <ReadProblemSheet />
     </ThemeProvider>

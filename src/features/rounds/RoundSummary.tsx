@@ -47,6 +47,7 @@ type RoundSummaryProps = PropsWithChildren<{
   subtitle: string
   /** Earns the stamp. */
   isExcellent: boolean
+  /** What the round added to today. */
   pointCount: number
   repeatAction?: Action
 }>

@@ -1,9 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/Button'
+import { ActionPair, type Action } from '@/components/ActionPair'
 import { ScreenFrame } from '@/components/ScreenLayout'
 import type { Attempt } from '@/domain/attempt'
 import type { Exercise } from '@/domain/practiceSession'
+import { isPraised, type ExerciseResult } from '@/features/writing/exerciseResult'
 import { WritingExercise } from '@/features/writing/WritingExercise'
 import { useLearnerActions } from '@/providers/contexts'
 import { RoundHeader } from './RoundHeader'
@@ -11,30 +12,52 @@ import { WritingSummary, type WritingSummaryProps } from './WritingSummary'
 
 type WritingRoundProps = Omit<WritingSummaryProps, 'attempts'> & { exercises: Exercise[] }
 
-/** Runs `exercises` in order, then the summary. Each letter is saved when it is scored. */
+/**
+ * Takes one turn per exercise, then shows the summary. Each letter is saved when it is scored.
+ * A retry uses up a turn, so a session always earns exactly the count that it promised.
+ */
 export function WritingRound({ exercises, ...summaryProps }: WritingRoundProps) {
   const { mode } = summaryProps
   const { t } = useTranslation()
   const { completeWritingRound } = useLearnerActions()
-  const [index, setIndex] = useState(0)
+  const [turnIndex, setTurnIndex] = useState(0)
+  const [exerciseIndex, setExerciseIndex] = useState(0)
   const [attempts, setAttempts] = useState<Attempt[]>([])
+  const exercise = exercises[exerciseIndex]
+  const isLastTurn = turnIndex === exercises.length - 1
 
   function addAttempt(attempt: Attempt) {
     setAttempts([...attempts, attempt])
-    const isLast = index === exercises.length - 1
-    if (isLast && (mode === 'memory' || mode === 'listening')) completeWritingRound(mode)
+    if (isLastTurn && (mode === 'memory' || mode === 'listening')) completeWritingRound(mode)
   }
 
-  if (index === exercises.length) return <WritingSummary {...summaryProps} attempts={attempts} />
+  function renderActions(result: ExerciseResult, clearPad: () => void) {
+    function continueRound() {
+      setTurnIndex(turnIndex + 1)
+      setExerciseIndex(exerciseIndex + 1)
+    }
+    function retryLetter() {
+      setTurnIndex(turnIndex + 1)
+      clearPad()
+    }
+    // Games and reviews test recall, which a second try at the revealed letter would not.
+    const canRetry =
+      (exercise.kind === 'new' || exercise.kind === 'trace') && !isLastTurn && !isPraised(result)
+    const retry: Action = { label: t('common.tryAgain'), icon: 'rotate-left', onPress: retryLetter }
+    return (
+      <ActionPair
+        primary={{ label: t('common.continue'), onPress: continueRound }}
+        secondary={canRetry ? retry : undefined}
+      />
+    )
+  }
+
+  if (turnIndex === exercises.length) return <WritingSummary {...summaryProps} attempts={attempts} />
   return (
     <ScreenFrame
-      header={<RoundHeader index={index} completedCount={attempts.length} total={exercises.length} />}
+      header={<RoundHeader index={turnIndex} completedCount={attempts.length} total={exercises.length} />}
     >
-      <WritingExercise
-        exercise={exercises[index]}
-        onScored={addAttempt}
-        renderActions={() => <Button label={t('common.continue')} onPress={() => setIndex(index + 1)} />}
-      />
+      <WritingExercise exercise={exercise} onScored={addAttempt} renderActions={renderActions} />
     </ScreenFrame>
   )
 }

@@ -7,6 +7,7 @@ import { ThemedText } from '@/components/ThemedText'
 import type { Attempt, AttemptMode } from '@/domain/attempt'
 import { getLetter } from '@/domain/letters'
 import { MASTERY_SCORE } from '@/domain/letterStats'
+import { useLearnerStore } from '@/providers/contexts'
 import { getScoreTone } from '@/theme/getScoreTone'
 import { LetterRow } from './LetterRow'
 import { RoundSummary } from './RoundSummary'
@@ -21,13 +22,14 @@ export type WritingSummaryProps = {
 
 export function WritingSummary({ mode, attempts, repeatAction, note }: WritingSummaryProps) {
   const { t } = useTranslation()
+  const today = useLearnerStore((state) => state.today)
   const average = Math.round(attempts.reduce((sum, { score }) => sum + score, 0) / attempts.length)
   return (
     <RoundSummary
       source={mode}
       subtitle={t('round.average', { mode: t(`modes.${mode}`), average })}
       isExcellent={average >= MASTERY_SCORE}
-      pointCount={attempts.length}
+      pointCount={attempts.filter(({ localDate }) => localDate === today).length}
       repeatAction={repeatAction}
     >
       {note && <Chip icon="calendar-check" tone="green" label={note} />}

@@ -9,8 +9,10 @@ import { useLearnerActions, useLearnerStore } from '@/providers/contexts'
 
 const THEME_ICONS = { system: 'circle-half-stroke', light: 'sun', dark: 'moon' } as const
 
+type OptionsProps = { onSelected?(): void }
+
 /** Each language is named in itself. */
-export function LanguageOptions() {
+export function LanguageOptions({ onSelected }: OptionsProps) {
   const { updateSettings } = useLearnerActions()
   const selectedLanguage = useLearnerStore((state) => state.settings.language)
   return (
@@ -27,14 +29,17 @@ export function LanguageOptions() {
             </View>
           }
           isSelected={language === selectedLanguage}
-          onSelect={() => updateSettings({ language })}
+          onSelect={() => {
+            updateSettings({ language })
+            onSelected?.()
+          }}
         />
       ))}
     </View>
   )
 }
 
-export function ThemeOptions() {
+export function ThemeOptions({ onSelected }: OptionsProps) {
   const { t } = useTranslation()
   const { updateSettings } = useLearnerActions()
   const selectedTheme = useLearnerStore((state) => state.settings.theme)
@@ -46,7 +51,10 @@ export function ThemeOptions() {
           title={t(`settings.themes.${theme}`)}
           leading={<IconTile icon={THEME_ICONS[theme]} tone="purple" />}
           isSelected={theme === selectedTheme}
-          onSelect={() => updateSettings({ theme })}
+          onSelect={() => {
+            updateSettings({ theme })
+            onSelected?.()
+          }}
         />
       ))}
     </View>

@@ -85,12 +85,12 @@ export function SettingsScreen() {
       )}
       {sheetName === 'theme' && (
         <Sheet title={t('settings.theme')} onClose={closeSheet}>
-          <ThemeOptions />
+          <ThemeOptions onSelected={closeSheet} />
         </Sheet>
       )}
       {sheetName === 'language' && (
         <Sheet title={t('settings.language')} onClose={closeSheet}>
-          <LanguageOptions />
+          <LanguageOptions onSelected={closeSheet} />
         </Sheet>
       )}
       {sheetName === 'reset' && (

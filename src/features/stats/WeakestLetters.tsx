@@ -31,6 +31,9 @@ function WeakLetterTile({ letter, stat }: DrawnLetter) {
         style={{ backgroundColor: useTheme().tones[tone].tint }}
       >
         <Glyph letter={letter} size={40} />
+        <ThemedText size={12} color="secondary" maxScale={FIXED_SHAPE_MAX_SCALE}>
+          {letter.reading}
+        </ThemedText>
         <ThemedText size={14} weight="black" color={tone} maxScale={FIXED_SHAPE_MAX_SCALE}>
           {average}
         </ThemedText>

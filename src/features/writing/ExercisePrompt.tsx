@@ -3,24 +3,23 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { ThemedText } from '@/components/ThemedText'
-import type { Exercise, ExerciseKind } from '@/domain/practiceSession'
+import type { Exercise } from '@/domain/practiceSession'
 import { useAnnouncement } from '@/providers/contexts'
 import { FIXED_SHAPE_MAX_SCALE, useLayout } from '@/theme/useLayout'
 import { Subtitle } from './Subtitle'
 import type { ExerciseState } from './useExercise'
 import { usePronunciation } from './usePronunciation'
 
-const AUTOPLAY_KINDS: ExerciseKind[] = ['new', 'listening', 'review']
-
 export function ExercisePrompt({ exercise, state }: { exercise: Exercise; state: ExerciseState }) {
   const { t } = useTranslation()
   const { isShort } = useLayout()
   const { letter, kind, result, isGuided } = state
-  const { playSound, caption } = usePronunciation(letter)
-  const autoplaySound = useEffectEvent(playSound)
-  useEffect(() => {
-    if (AUTOPLAY_KINDS.includes(exercise.kind)) autoplaySound()
-  }, [exercise])
+  const { playSound, playIfSoundOn, caption } = usePronunciation(letter)
+  const autoplaySound = useEffectEvent(() => {
+    if (kind === 'listening') playSound()
+    if (kind === 'new' || kind === 'review') playIfSoundOn()
+  })
+  useEffect(() => autoplaySound(), [exercise])
 
   const isLetterShown = isGuided || result !== null
   const isReadingShown = kind !== 'listening' || isLetterShown || caption !== undefined

@@ -13,7 +13,7 @@ import { useExercise } from './useExercise'
 import { WritingPad } from './WritingPad'
 
 /** The result panel's height with a two-line hint, plus its gap to the pad. */
-const PANEL_HEIGHTS = { short: 204, regular: 232, largeText: 290 }
+export const PANEL_HEIGHTS = { short: 204, regular: 232, largeText: 290 }
 
 type WritingExerciseProps = {
   /** A new object starts a new exercise. */

@@ -3,7 +3,6 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import { Stamp } from '@/components/Stamp'
 import type { Stroke } from '@/domain/letters'
 import { useTheme } from '@/theme/ThemeProvider'
 import { isPraised } from './exerciseResult'
@@ -11,12 +10,12 @@ import { getOverlay, type Overlay } from './getOverlay'
 import { OverlayMarkers } from './OverlayMarkers'
 import { Paper } from './Paper'
 import { StrokeNumber } from './PaperMarker'
+import { ResultStamp } from './ResultStamp'
 import { StrokeDemo, StrokeReplay } from './StrokeDemo'
 import { LINE_WIDTHS, ROUND_LINE, StrokeArrow, StrokePath } from './StrokePath'
 import { useInk } from './useInk'
 import type { ExerciseState } from './useExercise'
 
-const STAMP_SIZE = 0.27
 const REPLAY_LINE_WIDTH = 0.02
 /** Hexadecimal alpha of the highlight on the strokes that the hint is about. */
 const HIGHLIGHT_ALPHA = '4d'
@@ -110,11 +109,7 @@ export function WritingPad({ state, size }: { state: ExerciseState; size: number
         <StrokeNumber key={stroke.index} stroke={stroke} size={size} tone="blue" />
       ))}
       {overlay && <OverlayMarkers markers={overlay.markers} size={size} />}
-      {result && isPraised(result) && (
-        <View testID="stamp" className="absolute bottom-2 right-2">
-          <Stamp size={STAMP_SIZE * size} />
-        </View>
-      )}
+      {result && isPraised(result) && <ResultStamp strokes={strokes} size={size} />}
       <View className="absolute inset-0">
         <GestureDetector gesture={ink.gesture}>
           <View

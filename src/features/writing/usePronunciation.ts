@@ -25,5 +25,10 @@ export function usePronunciation(letter: Letter) {
     })
   }
 
-  return { playSound, caption: silentLetter === letter ? caption : undefined }
+  /** For a letter whose reading is on screen anyway: with sound off, it needs no caption. */
+  function playIfSoundOn() {
+    if (isSoundOn) playSound()
+  }
+
+  return { playSound, playIfSoundOn, caption: silentLetter === letter ? caption : undefined }
 }

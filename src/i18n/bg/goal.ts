@@ -13,7 +13,7 @@ export const goal = {
     appliesFromToday: 'Важи от днес',
     decrease: 'Намали целта',
     increase: 'Увеличи целта',
-    todayMet: 'Днес е постигната: {{done}} от {{goal}}',
+    todayMet: 'Целта за днес е постигната: {{done}} от {{goal}}',
     todayRemaining: 'Днес: {{done}} от {{goal}}, още {{remaining}}',
     explanation:
       'Всяка написана и проверена буква носи точка, в който и да е режим. Точка носи и всеки завършен рунд с карти. Миналите дни пазят своята цел.',
@@ -43,7 +43,7 @@ export const goal = {
     letterOfDay: 'Буква на деня',
     due_one: '{{count}} буква чака',
     due_other: '{{count}} букви чакат',
-    noneDue: 'Нищо не чака',
+    noneDue: 'Няма за преговор',
     nextReview_one: 'Отново утре',
     nextReview_other: 'Отново след {{count}} дни',
     noReviewsYet: 'Първо напиши буква',
@@ -51,7 +51,7 @@ export const goal = {
   history: {
     goalsMet_one: 'успешен ден',
     goalsMet_other: 'успешни дни',
-    currentStreak_one: 'ден серия',
+    currentStreak_one: 'пореден ден',
     currentStreak_other: 'поредни дни',
     longestStreak: 'рекорд',
     previousMonth: 'Предишен месец',

@@ -1,7 +1,7 @@
 export const settings = {
   onboarding: {
     welcome: {
-      title: 'Здравей в Nazori',
+      title: 'Това е Nazori',
       message: 'Научи се да пишеш на ръка японските азбуки хирагана и катакана, черта по черта.',
     },
     goal: {
@@ -23,7 +23,7 @@ export const settings = {
     time: 'Час',
     timeTitle: 'Час на напомнянето',
     permissionDenied: 'Известията за Nazori са изключени и напомнянията не стигат до теб.',
-    openSystemSettings: 'Отвори настройките',
+    openSystemSettings: 'Към системните настройки',
     theme: 'Тема',
     themes: { system: 'Системна', light: 'Светла', dark: 'Тъмна' },
     language: 'Език',
@@ -34,7 +34,7 @@ export const settings = {
       message:
         'Резултатите, преговорите, историята на целта, серията и постиженията се изтриват завинаги. Настройките остават.',
       confirm: 'Изтрий напредъка',
-      cancel: 'Запази напредъка',
+      cancel: 'Отказ',
     },
   },
   about: {

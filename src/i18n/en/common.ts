@@ -24,7 +24,7 @@ export const common = {
     writeFailed: { title: 'Couldn’t save just now', message: 'Keep Nazori open and it will try again.' },
     resetDone: { title: 'Progress reset', message: 'A fresh page. Your settings are kept.' },
     resetFailed: { title: 'Couldn’t reset', message: 'Your progress is still here. Try again.' },
-    weekdayRequired: { title: 'Keep at least one day', message: 'A reminder needs a day to come on.' },
+    weekdayRequired: { title: 'Keep at least one day', message: 'Choose another day before removing it.' },
   },
   readProblem: {
     title: 'Some saved data didn’t load',

@@ -13,7 +13,7 @@ export const games = {
     intro: 'Hear five letters and write each one. Which alphabet?',
     soundOff: 'Sound is off, so you’ll see each reading instead.',
     drawn: '{{drawnCount}} of 46 written so far',
-    cues: { o: 'The plain vowel, from the first row', wo: 'The particle, from the “w” row' },
+    cues: { o: 'The plain vowel “o”, not “wo”', wo: 'It sounds like “o” but is written “wo”' },
   },
   review: {
     nothingDrawn: {

@@ -30,7 +30,7 @@ export const goal = {
     },
     messages: {
       firstDay: 'Watch a letter, trace it, and see the ring fill.',
-      notStarted: 'One letter makes it a {{nextStreak}}-day streak.',
+      notStarted: 'One letter takes your streak to {{nextStreak}} days.',
       streakLost: 'One letter starts a new streak. Your best is {{longest}}.',
     },
     lettersWritten_one: '{{count}} letter written',

@@ -2,7 +2,7 @@ export const settings = {
   onboarding: {
     welcome: {
       title: 'Welcome to Nazori',
-      message: 'Learn to write Japanese hiragana and katakana by hand, stroke by stroke.',
+      message: 'Learn to write hiragana and katakana, Japan’s two sound alphabets, stroke by stroke.',
     },
     goal: {
       title: 'How much a day?',

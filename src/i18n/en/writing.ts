@@ -12,6 +12,7 @@ export const writing = {
     average: 'average',
     neverDrawn: 'not drawn yet',
     firstTime: 'Watch the demo, then write it yourself',
+    lookAlike: 'Looks like “{{reading}}”',
     mastered: 'Mastered',
     reviewDue: 'Review due today',
     reviewIn_one: 'Next review tomorrow',
@@ -75,7 +76,7 @@ export const writing = {
     faultless: {
       good: 'Good, the strokes are right',
       low: 'The strokes are right',
-      message: 'Now keep closer to the model’s shape.',
+      message: 'Now keep closer to the guide’s shape.',
     },
     shape: {
       short: 'Now make stroke {{number}} longer.',
@@ -109,8 +110,8 @@ export const writing = {
     extra: {
       title_one: '{{count}} extra stroke',
       title_other: '{{count}} extra strokes',
-      message_one: '“{{reading}}” has just one stroke. Leave out what is crossed.',
-      message_other: '“{{reading}}” has {{count}} strokes. Leave out what is crossed.',
+      message_one: '“{{reading}}” has just one stroke. Leave out what is marked.',
+      message_other: '“{{reading}}” has {{count}} strokes. Leave out what is marked.',
     },
     order: {
       title: 'Strokes out of order',
