@@ -1,5 +1,5 @@
-import { execSync } from 'node:child_process'
 import { defineConfig } from '@playwright/test'
+import { findChromium } from './scripts/findChromium'
 
 const PORT = 8089
 const VIEWPORTS = {
@@ -10,7 +10,7 @@ const VIEWPORTS = {
   'tablet-landscape': { width: 1180, height: 820 },
 }
 
-/** Viewport, theme, language and text scale. Each size meets both themes, both languages and 200% text. */
+/** Viewport, theme, language and text scale. Each size but `landscape` has both themes and languages, and 200%. */
 const SCREENSHOT_VARIANTS = [
   ['phone', 'light', 'en', 1],
   ['phone', 'dark', 'bg', 1],
@@ -28,10 +28,6 @@ const SCREENSHOT_VARIANTS = [
 const getInsets = (viewport: keyof typeof VIEWPORTS) =>
   viewport === 'phone' ? { insetTop: 47, insetBottom: 34 } : { insetTop: 20 }
 
-const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser').toString().trim()
-
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
@@ -42,7 +38,10 @@ export default defineConfig({
     baseURL: process.env.PREVIEW_URL ?? `http://127.0.0.1:${PORT}`,
     timezoneId: 'Europe/Sofia',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: chromiumPath, args: ['--disable-quic', '--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+    },
   },
   webServer: process.env.PREVIEW_URL
     ? undefined

@@ -3,6 +3,7 @@ import { createPronunciationPlayer } from '@/services/createPronunciationPlayer'
 import { deviceLogger } from '@/services/deviceLogger'
 import { deviceStorage } from '@/services/deviceStorage'
 import type { Clock, KeyValueStorage, OperatingSystem, Services } from '@/services/services'
+import { LETTER_STATS_KEY } from '@/stores/persistence/storageKeys'
 import { createSeededRandom } from './createSeededRandom'
 import { createFailingStorage } from './fakes/createFailingStorage'
 import { createFakeReminderScheduler } from './fakes/createFakeReminderScheduler'
@@ -22,6 +23,15 @@ function createClock({ now }: PreviewOptions): Clock {
   }
 }
 
+/** Reads `text` in place of the letter stats, and discards writes so that no real data is lost. */
+function replaceLetterStats(storage: KeyValueStorage, text: string): KeyValueStorage {
+  return {
+    ...storage,
+    getItem: async (key) => (key === LETTER_STATS_KEY ? text : storage.getItem(key)),
+    multiSet: async () => {},
+  }
+}
+
 /** A fixture lives in memory and never touches the data kept in the browser. */
 function createStorage(options: PreviewOptions, clock: Clock): KeyValueStorage {
   const today = getLocalDate(clock.getNow(), clock.getTimeZone())
@@ -31,6 +41,10 @@ function createStorage(options: PreviewOptions, clock: Clock): KeyValueStorage {
       return createFailingStorage(storage)
     case 'unreadable':
       return createFailingStorage(storage, ({ method }) => method === 'getItem')
+    case 'corrupt':
+      return replaceLetterStats(storage, '{"version":1,"da')
+    case 'newer':
+      return replaceLetterStats(storage, '{"version":999,"data":{}}')
     case 'pending':
       return { ...storage, getItem: () => new Promise(() => {}) }
     case undefined:

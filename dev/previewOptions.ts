@@ -9,7 +9,7 @@ const previewOptionsSchema = z
     theme: z.enum(THEME_SETTINGS),
     language: z.enum(LANGUAGES),
     permission: z.enum(['granted', 'denied', 'undetermined']),
-    storage: z.enum(['failing', 'unreadable', 'pending']),
+    storage: z.enum(['failing', 'unreadable', 'corrupt', 'newer', 'pending']),
     audio: z.literal('failing'),
     crash: z.literal('about'),
     fontScale: z.coerce.number().min(0.5).max(3),

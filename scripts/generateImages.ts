@@ -10,7 +10,7 @@ import {
   createSplashIconSvg,
 } from './images/createIconSvgs'
 import { createPaperGrainSvg, PAPER_GRAIN_SIZE } from './images/createPaperGrainSvg'
-import { findChromium } from './images/findChromium'
+import { findChromium } from './findChromium'
 
 const OUTPUT_DIRECTORY = 'assets/images'
 const ICON_SIZE = 1024

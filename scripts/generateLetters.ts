@@ -12,10 +12,13 @@ const GLYPHS: Record<Script, string> = {
 }
 const READINGS = GOJUON_ROWS.flat().filter((reading) => reading !== null)
 
+const MIN_ARROW_POINT_COUNT = 6
+
 // Lengths are fractions of the pad's side.
 const POINT_SPACING = 0.015
 const MAX_ARROW_LENGTH = 0.17
 const MAX_ARROW_FRACTION = 0.75
+const ARROW_CLEARANCE = 0.06
 const LABEL_OFFSETS = [0.072, 0.085, 0.1]
 /** The distance from a label's centre to a stroke's centre line at which they stop touching. */
 const LABEL_STROKE_CLEARANCE = 0.07
@@ -43,9 +46,12 @@ function samplePath(pathData: string): Point[] {
   })
 }
 
-function getArrowTip(points: Point[]): Stroke['arrowAt'] {
+/** Shortens the arrow where it would run into an earlier one, as in ね. */
+function getArrowTip(points: Point[], earlierTips: Point[]): Stroke['arrowAt'] {
   const fraction = Math.min(MAX_ARROW_FRACTION, MAX_ARROW_LENGTH / getArcLength(points))
-  const index = Math.round(fraction * (points.length - 1))
+  let index = Math.round(fraction * (points.length - 1))
+  const isCrowded = (point: Point) => earlierTips.some((tip) => getDistance(tip, point) < ARROW_CLEARANCE)
+  while (index > MIN_ARROW_POINT_COUNT && isCrowded(points[index])) index--
   return { ...points[index], angle: roundValue(getHeading(points[index - 2], points[index])) }
 }
 
@@ -87,7 +93,15 @@ function createLetter(script: Script, glyph: string, order: number): Letter {
   allStrokes.forEach((points, index) => {
     const earlierLabels = strokes.map((stroke) => stroke.labelAt)
     const labelAt = getLabelPosition(points, allStrokes, earlierLabels)
-    strokes.push({ index, points, arrowAt: getArrowTip(points), labelAt })
+    strokes.push({
+      index,
+      points,
+      arrowAt: getArrowTip(
+        points,
+        strokes.map((stroke) => stroke.arrowAt),
+      ),
+      labelAt,
+    })
   })
   const reading = READINGS[order]
   return {

@@ -13,7 +13,7 @@ export function toSvgPath(points: Point[]): string {
 
 type LineDrawingProps = { size: number; lineWidth: number; paths: { data: string; color: string }[] }
 
-/** Draws `toSvgPath` lines. `lineWidth` is a fraction of `size`. Decorative: its container speaks. */
+/** Draws `toSvgPath` lines. `lineWidth` is a fraction of `size`. Its container has the accessibility label. */
 export function LineDrawing({ size, lineWidth, paths }: LineDrawingProps) {
   return (
     <View aria-hidden>

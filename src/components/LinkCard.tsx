@@ -7,7 +7,7 @@ import { ThemedText } from './ThemedText'
 
 type LinkCardProps = { picture: ReactNode; title: string; detail: string; onPress(): void }
 
-/** A card that leads on. With large text it drops its picture. */
+/** A card that navigates. With large text it drops its picture. */
 export function LinkCard({ picture, title, detail, onPress }: LinkCardProps) {
   const { isStacked } = useLayout()
   return (

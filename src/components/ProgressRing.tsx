@@ -6,7 +6,7 @@ import type { Tone } from '@/theme/tokens'
 
 type ProgressRingProps = PropsWithChildren<{ fraction: number; size: number; thickness: number; tone: Tone }>
 
-/** Decorative: its container speaks the value. Animate it by passing a `useAnimatedNumber` value. */
+/** Its container has the accessibility label. Animate it by passing a `useAnimatedNumber` value. */
 export function ProgressRing({ fraction, size, thickness, tone, children }: ProgressRingProps) {
   const { colors, tones } = useTheme()
   return (

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MAX_WIDTHS } from '@/theme/useLayout'
 
-const PAGE_PADDING = 16
+export const PAGE_PADDING = 16
 
 /** The space under a screen's last control, clear of the home bar. */
 export function useBottomPadding(): number {

@@ -7,7 +7,7 @@ export const GAME_ROUND_LENGTH = 5
 const WEAKEST_LETTER_COUNT = 5
 /** In games, each day without practice counts like this many points off a letter's average. */
 const POINTS_PER_IDLE_DAY = 3
-/** A letter written today waits behind the others, so that consecutive rounds differ. */
+/** A letter written today ranks after the others, so that consecutive rounds differ. */
 const DRAWN_TODAY_POINTS = 30
 
 const getLetters = (entries: DrawnLetter[]) => entries.map(({ letter }) => letter)
@@ -41,10 +41,12 @@ export function rankDrawnLetters(letterStats: LetterStats, today: LocalDate, let
   const ranked = getDrawnLetters(letterStats, letters).map(({ letter, stat }) => {
     const idleDays = stat.reviewIntervalDays - getDaysBetween(today, stat.nextReviewDate)
     const recencyPoints = idleDays <= 0 ? DRAWN_TODAY_POINTS : -idleDays * POINTS_PER_IDLE_DAY
-    return { letter, stat, strength: getAverageScore(stat) + recencyPoints }
+    return { letter, stat, adjustedScore: getAverageScore(stat) + recencyPoints }
   })
   return getLetters(
-    ranked.sort((a, b) => a.strength - b.strength || compareText(a.stat.lastDrawnAt, b.stat.lastDrawnAt)),
+    ranked.sort(
+      (a, b) => a.adjustedScore - b.adjustedScore || compareText(a.stat.lastDrawnAt, b.stat.lastDrawnAt),
+    ),
   )
 }
 

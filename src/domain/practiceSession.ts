@@ -18,7 +18,7 @@ export function createExercises(letters: Letter[], kind: ExerciseKind): Exercise
   return letters.map((letter) => ({ letter, kind }))
 }
 
-/** Due reviews, then undrawn letters in gojūon order, then the weakest letters. No letter repeats. */
+/** Due reviews, then undrawn letters in gojūon order, then the weakest and least recent. No letter repeats. */
 export function planPracticeSession(letterStats: LetterStats, today: LocalDate, length: number): Exercise[] {
   const dueLetters = getDueLetters(letterStats, today)
   const weakLetters = rankDrawnLetters(letterStats, today).filter((letter) => !dueLetters.includes(letter))

@@ -13,11 +13,18 @@ import {
   type Progress,
 } from '@/domain/progress'
 import { scoreDrawing } from '@/domain/scoring/scoreDrawing'
-import { createDefaultSettings, isValidDailyGoal, type Settings } from '@/domain/settings'
+import {
+  createDefaultSettings,
+  isValidDailyGoal,
+  MAX_DAILY_GOAL,
+  MIN_DAILY_GOAL,
+  type Settings,
+} from '@/domain/settings'
 import type { Services } from '@/services/services'
 import type { LearnerData, LearnerState, LearnerStore } from './learnerState'
 import { createPersistence } from './persistence/createPersistence'
 import { createReminderActions } from './reminderActions'
+import { selectTodayProgress } from './selectors'
 
 export function createLearnerStore(services: Services): LearnerStore {
   const { clock, random, system } = services
@@ -28,20 +35,20 @@ export function createLearnerStore(services: Services): LearnerStore {
     return { instant: now.toISOString(), today: getLocalDate(now, timeZone), timeZone }
   }
 
-  type ClockReading = ReturnType<typeof readClock>
+  type ClockSnapshot = ReturnType<typeof readClock>
 
-  function createRecordHeader({ instant, today }: ClockReading) {
+  function createRecordHeader({ instant, today }: ClockSnapshot) {
     return { id: random().toString(36).slice(2), createdAt: instant, localDate: today }
   }
 
   const store: LearnerStore = createStore<LearnerState>((set, get) => {
-    /** The one path by which progress changes: it unlocks achievements and commits in a single update. */
+    /** Unlocks the achievements that `nextProgress` earns, and commits both in a single update. */
     function commitProgress(
-      reading: ClockReading,
+      snapshot: ClockSnapshot,
       nextProgress: Progress,
       changes: Partial<LearnerData> = {},
     ) {
-      const { instant, today, timeZone } = reading
+      const { instant, today, timeZone } = snapshot
       const { dailyGoal } = changes.settings ?? get().settings
       const { progress, unlockedIds } = unlockAchievements(
         applyGoalToLatestRow(nextProgress, today, dailyGoal),
@@ -59,15 +66,18 @@ export function createLearnerStore(services: Services): LearnerStore {
 
     function commitGoal(settings: Settings) {
       if (!isValidDailyGoal(settings.dailyGoal)) {
-        throw new RangeError(`dailyGoal must be an integer from 1 to 50, got ${settings.dailyGoal}`)
+        throw new RangeError(
+          `dailyGoal must be an integer from ${MIN_DAILY_GOAL} to ${MAX_DAILY_GOAL}, got ${settings.dailyGoal}`,
+        )
       }
-      const reading = readClock()
-      commitProgress(reading, recordGoal(get().progress, reading.today, settings.dailyGoal), { settings })
+      const snapshot = readClock()
+      commitProgress(snapshot, recordGoal(get().progress, snapshot.today, settings.dailyGoal), { settings })
     }
 
     const { today, timeZone } = readClock()
     return {
       isLoaded: false,
+      areSettingsRead: false,
       settings: createDefaultSettings(system.getLanguageCode()),
       progress: EMPTY_PROGRESS,
       attempts: [],
@@ -83,16 +93,16 @@ export function createLearnerStore(services: Services): LearnerStore {
 
         submitAttempt(letter, mode, strokes) {
           const { progress, settings, attempts } = get()
-          const reading = readClock()
+          const snapshot = readClock()
           const { score } = scoreDrawing(strokes, letter)
           const attempt = {
-            ...createRecordHeader(reading),
+            ...createRecordHeader(snapshot),
             letterId: letter.id,
             mode,
             score,
             strokeCountDrawn: strokes.length,
           }
-          commitProgress(reading, recordAttempt(progress, attempt, settings.dailyGoal), {
+          commitProgress(snapshot, recordAttempt(progress, attempt, settings.dailyGoal), {
             attempts: [...attempts, attempt],
           })
           const previousStat = progress.letterStats[letter.id]
@@ -108,10 +118,10 @@ export function createLearnerStore(services: Services): LearnerStore {
             throw new RangeError(`answers must have ${FLASHCARD_QUESTION_COUNT} items, got ${answers.length}`)
           }
           const { progress, settings, flashcardRounds } = get()
-          const reading = readClock()
+          const snapshot = readClock()
           const correct = answers.filter((answer) => answer.correct).length
-          const round = { ...createRecordHeader(reading), correct, questions: answers }
-          commitProgress(reading, recordFlashcardRound(progress, round, settings.dailyGoal), {
+          const round = { ...createRecordHeader(snapshot), correct, questions: answers }
+          commitProgress(snapshot, recordFlashcardRound(progress, round, settings.dailyGoal), {
             flashcardRounds: [...flashcardRounds, round],
           })
         },
@@ -123,14 +133,16 @@ export function createLearnerStore(services: Services): LearnerStore {
         updateSettings: (changes) => set({ settings: { ...get().settings, ...changes } }),
 
         markGoalCelebrated() {
+          // A celebration left open overnight must not use up the next date's.
+          if (!selectTodayProgress(get()).goalMet) return
           const { progress, settings, today } = get()
           set({ progress: recordCelebration(progress, today, settings.dailyGoal) })
         },
 
         refreshDate() {
-          const reading = readClock()
+          const snapshot = readClock()
           const { progress, today, timeZone } = get()
-          if (reading.today !== today || reading.timeZone !== timeZone) commitProgress(reading, progress)
+          if (snapshot.today !== today || snapshot.timeZone !== timeZone) commitProgress(snapshot, progress)
         },
 
         dismissToast: () => set({ toasts: get().toasts.slice(1) }),

@@ -21,6 +21,8 @@ export type ReadProblem = 'unavailable' | 'corrupt' | 'newerFormat'
 
 export type LearnerData = {
   isLoaded: boolean
+  /** False while `settings` holds defaults in place of stored settings that could not be read. */
+  areSettingsRead: boolean
   settings: Settings
   progress: Progress
   /** Recorded since launch. No screen reads earlier ones. */
@@ -52,8 +54,8 @@ export type LearnerActions = {
   refreshDate(): void
   dismissToast(): void
   dismissReadProblem(): void
-  /** Never rejects. On failure it keeps the progress, queues the `resetFailed` toast and resolves to false. */
-  resetProgress(): Promise<boolean>
+  /** Never rejects. On failure it keeps the progress and queues the `resetFailed` toast. */
+  resetProgress(): Promise<void>
   /** Loads the stored data, then saves every change until the returned function is called. */
   connectStorage(): Promise<Unsubscribe>
 }

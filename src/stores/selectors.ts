@@ -8,28 +8,18 @@ import type { LocalDate } from '@/domain/localDate'
 import { getStreak, type Streak } from '@/domain/streak'
 import type { LearnerData } from './learnerState'
 
-/** Repeats the previous result for identical arguments, as a store hook requires of a selector's object. */
-function memoizeLastCall<Arguments extends unknown[], Result>(compute: (...values: Arguments) => Result) {
-  let lastCall: { values: Arguments; result: Result } | undefined
-  return (...values: Arguments): Result => {
-    if (!lastCall?.values.every((value, index) => value === values[index])) {
-      lastCall = { values, result: compute(...values) }
-    }
-    return lastCall.result
-  }
-}
-
-const getMemoizedTodayProgress = memoizeLastCall(getTodayProgress)
-const getMemoizedStreak = memoizeLastCall((history: DailyHistory, today: LocalDate) =>
-  getStreak(getPracticeDates(history), today),
-)
-
 export function selectTodayProgress({ progress, today, settings }: LearnerData): DailyProgress {
-  return getMemoizedTodayProgress(progress.dailyHistory, today, settings.dailyGoal)
+  return getTodayProgress(progress.dailyHistory, today, settings.dailyGoal)
 }
 
-export function selectStreak({ progress, today }: LearnerData): Streak {
-  return getMemoizedStreak(progress.dailyHistory, today)
+/** The streak scans the whole history, so its last result is kept. */
+let streakCache: { dailyHistory: DailyHistory; today: LocalDate; streak: Streak } | undefined
+
+export function selectStreak({ progress: { dailyHistory }, today }: LearnerData): Streak {
+  if (streakCache?.dailyHistory !== dailyHistory || streakCache.today !== today) {
+    streakCache = { dailyHistory, today, streak: getStreak(getPracticeDates(dailyHistory), today) }
+  }
+  return streakCache.streak
 }
 
 export function selectIsCelebrationDue(state: LearnerData): boolean {

@@ -41,6 +41,8 @@ export function syncReminders(store: LearnerStore, services: Services): Unsubscr
   }
 
   async function rescheduleAll() {
+    // Unread settings default to no reminder, which must not cancel those that the learner has set.
+    if (!store.getState().areSettingsRead && !store.getState().settings.reminderOn) return
     await reminders.cancelAll()
     const state = store.getState()
     if (state.notificationPermission !== 'granted') return

@@ -14,14 +14,17 @@ export const FIXED_SHAPE_MAX_SCALE = 1.3
 export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions()
   const shorterSide = Math.min(width, height)
+  const columnTextWidth = Math.min(width, MAX_WIDTHS.singleColumn) / fontScale
   return {
+    /** The width of a single column, in text units. */
+    columnTextWidth,
     width,
     height,
     shorterSide,
     isTablet: shorterSide >= TABLET_MIN_SIDE,
     isShort: height < SHORT_MAX_HEIGHT,
     /** Rows become columns. */
-    isStacked: Math.min(width, MAX_WIDTHS.singleColumn) / fontScale < STACKED_MAX_WIDTH,
+    isStacked: columnTextWidth < STACKED_MAX_WIDTH,
     hasTwoColumns: width / fontScale >= TWO_COLUMN_MIN_WIDTH,
   }
 }

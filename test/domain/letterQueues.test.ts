@@ -73,7 +73,7 @@ describe('game rounds', () => {
     expect(pickGlyphs(createLetterStats(['あ', 70, 1], ['い', 70, 6]))).toMatch(/^いあ/)
   })
 
-  test('letters written today give way to the others, so that consecutive rounds differ', () => {
+  test('letters written today rank after the others, so that consecutive rounds differ', () => {
     expect(pickGlyphs(createLetterStats(['あいうえお', 60], ['かきくけこ', 75, 1]))).toBe('かきくけこ')
   })
 })

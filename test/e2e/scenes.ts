@@ -48,6 +48,13 @@ const createMetGoalScene = (stepCount: number): Scene => ({
 const turnReminderOn = ({ page, t }: Preview) =>
   page.getByRole('switch', { name: t('settings.reminder') }).click()
 
+const chooseHiragana = ({ t, pressButton }: Preview) => pressButton(new RegExp(`^${t('scripts.hiragana')}`))
+
+async function confirmReset({ t, pressButton }: Preview) {
+  await pressButton(t('settings.reset.label'))
+  await pressButton(t('settings.reset.confirm'))
+}
+
 /** Every screen and state. The screenshots, the accessibility walk and the offline check all visit these. */
 export const SCENES: Record<string, Scene> = {
   loading: { path: '/', parameters: { storage: 'pending' } },
@@ -112,6 +119,22 @@ export const SCENES: Record<string, Scene> = {
     prepare: ({ t, pressButton }) => pressButton(t('goal.increase')),
   },
   'read-problem': { path: '/', parameters: { ...MONTH, storage: 'unreadable' } },
+  'read-corrupt': { path: '/', parameters: { ...MONTH, storage: 'corrupt' } },
+  'read-newer-format': { path: '/', parameters: { ...MONTH, storage: 'newer' } },
+  'toast-reset-done': { path: '/settings', parameters: MONTH, prepare: confirmReset },
+  'toast-reset-failed': {
+    path: '/settings',
+    parameters: { ...MONTH, storage: 'failing' },
+    prepare: confirmReset,
+  },
+  'toast-weekday-required': {
+    path: '/settings',
+    parameters: MONTH,
+    async prepare(preview) {
+      await turnReminderOn(preview)
+      for (let index = 0; index < 7; index++) await preview.page.getByRole('checkbox').nth(index).click()
+    },
+  },
   'session-new-letter': { path: '/session', parameters: EMPTY },
   'session-retry': {
     path: '/session',
@@ -130,11 +153,18 @@ export const SCENES: Record<string, Scene> = {
           .map((points) => points.map(({ x, y }) => ({ x: 0.05 + x * 0.7, y: 0.2 + y * 0.75 }))),
       ),
   },
+  'memory-show-me': {
+    path: '/memory',
+    parameters: EMPTY,
+    prepare: ({ t, pressButton }) => pressButton(t('pad.showMeNew')),
+  },
   'listening-script': { path: '/listening', parameters: BEGINNER },
+  // With this seed the round starts at お, which has a cue.
+  'listening-cue': { path: '/listening', parameters: { ...BEGINNER, seed: 10 }, prepare: chooseHiragana },
   'listening-caption': {
     path: '/listening',
     parameters: { ...BEGINNER, audio: 'failing' },
-    prepare: ({ t, pressButton }) => pressButton(new RegExp(`^${t('scripts.hiragana')}`)),
+    prepare: chooseHiragana,
   },
   review: { path: '/review', parameters: MONTH },
   'review-summary': { path: '/review', parameters: BEGINNER, prepare: ({ writeRound }) => writeRound(2) },
@@ -187,6 +217,14 @@ export const SCENES: Record<string, Scene> = {
     path: '/settings',
     parameters: { ...MONTH, permission: 'denied' },
     prepare: turnReminderOn,
+  },
+  'settings-time': {
+    path: '/settings',
+    parameters: MONTH,
+    async prepare(preview) {
+      await turnReminderOn(preview)
+      await preview.pressButton(`${preview.t('settings.time')}, 19:00`)
+    },
   },
   'settings-goal': createSettingsScene((t) => t('goal.title')),
   'settings-theme': createSettingsScene((t) => t('settings.theme')),

@@ -19,13 +19,19 @@ test('a traced letter is still in its stats after a reload', async ({ preview, p
   await expect(page.getByLabel(/^6\d best$/)).toBeVisible()
 })
 
-test('the demo animates the diagram and then restores it', async ({ preview, page }) => {
+test('the demo draws the strokes over time', async ({ preview, page }) => {
+  await page.clock.install()
   await preview.openPath('/letter/hira_ka', { fixture: 'empty' })
   const captureCanvas = async () => (await page.locator('canvas').screenshot()).toString('base64')
-  await preview.pressButton('Play demo')
-  const demoImage = await captureCanvas()
-  await expect.poll(captureCanvas).not.toBe(demoImage)
-  await expect(preview.findButton('Play demo')).toBeVisible()
+  await preview.findButton('Play demo').hover()
+  // The clock is stepped, so both captures fall inside the demo however slowly the test runs.
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await preview.findButton('Play demo').click({ force: true })
+  await page.clock.runFor(500)
+  const earlyImage = await captureCanvas()
+  await page.clock.runFor(1000)
+  expect(await captureCanvas()).not.toBe(earlyImage)
+  await expect(preview.findButton('Replay')).toBeVisible()
 })
 
 test('ink appears under the finger before it lifts', async ({ preview, page }) => {
@@ -59,3 +65,26 @@ for (const fontScale of [1, 2]) {
     expect(toastBox.y + toastBox.height).toBeLessThan(padBox.y)
   })
 }
+
+test('with reduced motion the score appears without counting up', async ({ preview, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' })
+  await page.clock.install()
+  await preview.openPath('/trace/hira_ka', { fixture: 'month' })
+  await preview.drawStrokes(KA)
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await preview.findButton('Check').click({ force: true })
+  await expect(page.getByLabel(/^Score \d+ of 100$/)).toHaveText(/^(9\d|100)$/)
+})
+
+test('the grid keeps the traditional gaps of the y and w rows', async ({ preview }) => {
+  await preview.openPath('/alphabets', { fixture: 'empty' })
+  const getLefts = (readings: string[]) =>
+    Promise.all(
+      readings.map(
+        async (reading) => (await preview.findButton(new RegExp(`^${reading}, `)).boundingBox())!.x,
+      ),
+    )
+  expect(await getLefts(['ya', 'yu', 'yo', 'wa', 'wo', 'n'])).toEqual(
+    await getLefts(['a', 'u', 'o', 'a', 'o', 'a']),
+  )
+})

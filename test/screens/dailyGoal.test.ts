@@ -21,7 +21,7 @@ describe('Home', () => {
     expect(screen.getByRole('button', { name: buttonLabel })).toBeOnTheScreen()
   })
 
-  test('a lost streak is met with a welcome', async () => {
+  test('a lost streak shows "Welcome back"', async () => {
     await renderApp('/', { fixture: 'month', now: '2027-05-22T09:00:00Z' })
     expect(screen.getByText('Welcome back')).toBeOnTheScreen()
   })

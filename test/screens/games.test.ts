@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { LETTERS } from '@/domain/letters'
+import { getLetter, LETTERS } from '@/domain/letters'
 import { selectTodayProgress } from '@/stores/selectors'
 import {
   answerFlashcards,
@@ -81,9 +81,41 @@ describe('Listening', () => {
     }
     expect(cuedReadings).toEqual(['o'])
   })
+
+  test('shows a cue for を', async () => {
+    const app = await renderApp('/listening')
+    await act(async () => {
+      app.getState().actions.submitAttempt(getLetter('hira_wo'), 'trace', getStrokes('hira_wo'))
+    })
+    // A constant just below 1 makes the shuffle keep its order, with the drawn letter first.
+    app.services.random = () => 0.99
+    await pressControl(/^Hiragana/)
+    expect(screen.getByText(/is written “wo”/)).toBeOnTheScreen()
+  })
 })
 
 describe('Review', () => {
+  test('plays the sound of each letter', async () => {
+    const { services } = await renderApp('/review', { fixture: 'beginner' })
+    await writeLetters(1)
+    expect(services.audio.playedClips).toEqual(['e.m4a', 'o.m4a'])
+  })
+
+  test('withholds the summary’s praise after a fault, even at 85', async () => {
+    await renderApp('/review', { fixture: 'beginner' })
+    await checkDrawing([
+      ...getStrokes('hira_e'),
+      [
+        { x: 0.9, y: 0.1 },
+        { x: 0.97, y: 0.2 },
+      ],
+    ])
+    await pressControl('Continue')
+    await writeLetters(1)
+    expect(screen.getByText('Review · average 93')).toBeOnTheScreen()
+    expect(screen.getByText('Round complete')).toBeOnTheScreen()
+  })
+
   test('tells a new learner that nothing has been drawn', async () => {
     await renderApp('/review')
     expect(screen.getByText('Nothing to review yet')).toBeOnTheScreen()

@@ -147,6 +147,15 @@ test('Letter Detail leads to a look-alike', async () => {
   expect(app.getPathname()).toBe('/letter/kata_so')
 })
 
+test.each(['/trace/hira_ka', '/session', '/memory', '/review', '/listening'])(
+  '%s turns the back swipe off',
+  async (url) => {
+    await renderApp(url, { fixture: 'beginner' })
+    const screens = screen.container.queryAll(({ type }) => type === 'RNSScreen')
+    expect(screens[screens.length - 1].props.gestureEnabled).toBe(false)
+  },
+)
+
 describe('tablets', () => {
   test('the pad takes at most 70% of the shorter side', async () => {
     await renderApp('/trace/hira_ka', { window: TABLET_WINDOW })

@@ -1,6 +1,7 @@
 import { getLetterOfDay } from '@/domain/letterOfDay'
 import { listDates } from '@/domain/localDate'
 import type { NotificationPermission } from '@/services/services'
+import { createFailingStorage } from '../../dev/fakes/createFailingStorage'
 import { createFakeServices } from '../../dev/fakes/createFakeServices'
 import { flushTasks, launchStore, submitAttempts, submitFlashcardRound } from '../support/launchStore'
 
@@ -276,4 +277,12 @@ describe('a scheduling error', () => {
     await actions.setReminderOn(false)
     expect(await getDates()).toEqual([])
   })
+})
+
+test('a launch that cannot read the settings keeps the pending reminders', async () => {
+  const { services, stopStore, getDates } = await launchWithReminder()
+  stopStore()
+  const storage = createFailingStorage(services.storage, ({ method }) => method === 'getItem')
+  await launchStore({ ...services, storage })
+  expect(await getDates()).toEqual(ALL_DATES)
 })

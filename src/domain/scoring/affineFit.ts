@@ -3,7 +3,7 @@ import { getAlignment, type PathPair, sumPairs } from './alignment'
 import type { PathSample } from './strokePath'
 
 /** How strongly the fit prefers uniform scaling. At 0 it would stretch and slant the reference freely. */
-const STIFFNESS = 0.3
+const REGULARIZATION_WEIGHT = 0.3
 
 /** Maps an offset from `referenceCenter` to an offset from `drawnCenter`: (xx·x + xy·y, yx·x + yy·y). */
 export type AffineFit = {
@@ -47,7 +47,7 @@ export function fitAffine(pairs: PathPair[]): AffineFit {
   const drawnCenter = { x: sums.drawnX / sums.weight, y: sums.drawnY / sums.weight }
 
   const products = sumProducts(pairs, referenceCenter, drawnCenter)
-  const regularization = STIFFNESS * (products.xx + products.yy)
+  const regularization = REGULARIZATION_WEIGHT * (products.xx + products.yy)
   products.xx += regularization
   products.yy += regularization
   products.ux += regularization * scale

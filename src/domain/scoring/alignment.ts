@@ -83,13 +83,25 @@ function getVariance(weight: number, x: number, y: number, squares: number): num
   return Math.max(0, (squares - (x * x + y * y) / weight) / weight)
 }
 
+function getScale({
+  weight,
+  drawnX,
+  drawnY,
+  drawnSquares,
+  referenceX,
+  referenceY,
+  referenceSquares,
+}: PairSums): number {
+  return Math.sqrt(
+    getVariance(weight, drawnX, drawnY, drawnSquares) /
+      getVariance(weight, referenceX, referenceY, referenceSquares),
+  )
+}
+
 /** Gives the reference samples the centre and spread of the drawn ones. `sums.weight` must be above 0. */
 export function getAlignment(sums: PairSums): Transform {
   const { weight, drawnX, drawnY, referenceX, referenceY } = sums
-  const scale = Math.sqrt(
-    getVariance(weight, drawnX, drawnY, sums.drawnSquares) /
-      getVariance(weight, referenceX, referenceY, sums.referenceSquares),
-  )
+  const scale = getScale(sums)
   return {
     scale,
     offset: { x: (drawnX - scale * referenceX) / weight, y: (drawnY - scale * referenceY) / weight },
@@ -100,7 +112,7 @@ export function getAlignment(sums: PairSums): Transform {
 export function getAlignmentError(sums: PairSums): number {
   const { weight, drawnX, drawnY, referenceX, referenceY } = sums
   const drawnVariance = getVariance(weight, drawnX, drawnY, sums.drawnSquares)
-  const scale = Math.sqrt(drawnVariance / getVariance(weight, referenceX, referenceY, sums.referenceSquares))
+  const scale = getScale(sums)
   const covariance = (sums.positionProducts - (drawnX * referenceX + drawnY * referenceY) / weight) / weight
   return Math.sqrt(Math.max(0, 2 * (drawnVariance - scale * covariance)))
 }

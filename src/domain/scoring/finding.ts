@@ -18,7 +18,7 @@ export type Finding =
   | { kind: 'order'; strokeIndex: number; expectedStrokeIndex: number }
   /** This reference stroke ran the wrong way. */
   | { kind: 'reversed'; strokeIndex: number }
-  /** Not a fault: the reference stroke that lost the most, and how the drawn one differs. */
+  /** Not a fault: of the visibly deviating strokes, the one that lost the most, and how it differs. */
   | { kind: 'shape'; strokeIndex: number; deviation: ShapeDeviation }
 
 export function isFault(finding: Finding): boolean {

@@ -11,7 +11,7 @@ import {
 } from './strokeChain'
 import { createStrokePath, reversePath, type StrokePath } from './strokePath'
 
-/** Strokes whose ends are this near, in pad sides, invite a join in any order and direction, as in ロ. */
+/** Strokes whose ends are this near, in pad sides, may be joined in any order and direction, as in ロ. */
 const MAX_CORNER_GAP = 0.2
 
 /** One way to draw reference strokes without lifting: a stroke in either direction, or several joined. */

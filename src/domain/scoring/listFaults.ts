@@ -25,10 +25,12 @@ function findJoinedFault(strokeMatches: number[][], strokeIndex: number): Findin
 function listOrderFaults(strokeMatches: number[][]): Finding[] {
   const drawnOrder = [...new Set(strokeMatches.flat())]
   const expectedOrder = sortAscending(drawnOrder)
-  const position = drawnOrder.findIndex((referenceIndex, index) => referenceIndex !== expectedOrder[index])
-  if (position === -1) return []
-  const strokeIndex = strokeMatches.findIndex((indexes) => indexes.includes(drawnOrder[position]))
-  return [{ kind: 'order', strokeIndex, expectedStrokeIndex: expectedOrder[position] }]
+  const mismatchIndex = drawnOrder.findIndex(
+    (referenceIndex, index) => referenceIndex !== expectedOrder[index],
+  )
+  if (mismatchIndex === -1) return []
+  const strokeIndex = strokeMatches.findIndex((indexes) => indexes.includes(drawnOrder[mismatchIndex]))
+  return [{ kind: 'order', strokeIndex, expectedStrokeIndex: expectedOrder[mismatchIndex] }]
 }
 
 /** Returns the faults that the matching implies, in the order of the Finding kinds. */

@@ -15,6 +15,9 @@ import { selectStreak } from '@/stores/selectors'
 import { useLayout } from '@/theme/useLayout'
 import { AchievementBadge } from './AchievementBadge'
 
+const MAX_COLUMN_COUNT = 4
+const MIN_CARD_TEXT_WIDTH = 118
+
 type BadgeEntry = {
   id: AchievementId
   title: string
@@ -50,13 +53,13 @@ function useBadgeEntries(): BadgeEntry[] {
     }
     // Only the current streak can still grow to the threshold.
     const value = metric === 'longestStreak' ? selectStreak(state).current : readMetric(metric)
-    const done = Math.min(value, threshold)
-    const status = t('goal.countOfGoal', { done, goal: threshold })
+    const completedCount = Math.min(value, threshold)
+    const status = t('goal.countOfGoal', { completedCount, goal: threshold })
     return {
       ...text,
       status,
       fullStatus: t('achievements.locked', { status }),
-      lockedFraction: done / threshold,
+      lockedFraction: completedCount / threshold,
     }
   })
 }
@@ -89,13 +92,15 @@ function BadgeCard({ entry, onPress }: { entry: BadgeEntry; onPress(): void }) {
 
 export function AchievementsScreen() {
   const { t } = useTranslation()
-  const { isStacked, isTablet, width } = useLayout()
+  const { isStacked, columnTextWidth } = useLayout()
   const entries = useBadgeEntries()
   const [openedId, setOpenedId] = useState<AchievementId>()
   const openedEntry = entries.find(({ id }) => id === openedId)
   const unlocked = entries.filter(({ lockedFraction }) => lockedFraction === undefined)
   const locked = entries.filter(({ lockedFraction }) => lockedFraction !== undefined)
-  const columnCount = isStacked ? 1 : isTablet ? 4 : width < 360 ? 2 : 3
+  const columnCount = isStacked
+    ? 1
+    : Math.min(MAX_COLUMN_COUNT, Math.floor(columnTextWidth / MIN_CARD_TEXT_WIDTH))
 
   const header = (
     <>

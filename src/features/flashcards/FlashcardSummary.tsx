@@ -5,18 +5,22 @@ import type { FlashcardAnswer } from '@/domain/flashcardRound'
 import { getLetter } from '@/domain/letters'
 import { LetterRow } from '@/features/rounds/LetterRow'
 import { RoundSummary } from '@/features/rounds/RoundSummary'
+import { useLearnerStore } from '@/providers/contexts'
 
 const MAX_EXCELLENT_MISSES = 1
 
 export function FlashcardSummary({ answers, onRestart }: { answers: FlashcardAnswer[]; onRestart(): void }) {
   const { t } = useTranslation()
+  const isFromToday = useLearnerStore(
+    ({ flashcardRounds, today }) => flashcardRounds[flashcardRounds.length - 1]?.localDate === today,
+  )
   const misses = answers.filter((answer) => !answer.correct)
   return (
     <RoundSummary
       source="flashcards"
       subtitle={t('flashcards.summary', { correct: answers.length - misses.length, total: answers.length })}
       isExcellent={misses.length <= MAX_EXCELLENT_MISSES}
-      pointCount={1}
+      pointCount={isFromToday ? 1 : 0}
       repeatAction={{ label: t('round.playAgain'), icon: 'rotate-left', onPress: onRestart }}
     >
       {misses.length > 0 && (

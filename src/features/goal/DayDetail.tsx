@@ -19,7 +19,7 @@ export function DayDetail({ day }: { day: DailyProgress }) {
           {formatDate(day.localDate, 'weekdayAndDate')}
         </ThemedText>
         <ThemedText weight="black" color={tone}>
-          {t('goal.countOfGoal', { done: day.attemptsCount, goal: day.goalAtThatDay })}
+          {t('goal.countOfGoal', { completedCount: day.attemptsCount, goal: day.goalAtThatDay })}
         </ThemedText>
       </View>
       <ProgressBar fraction={getGoalFraction(day)} tone={tone} />

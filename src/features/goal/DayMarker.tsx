@@ -17,7 +17,7 @@ export function findShownDay(state: LearnerData, localDate: LocalDate): DailyPro
 
 export function getDayLabel(t: TFunction, dateText: string, day: DailyProgress | undefined): string {
   if (!day) return dateText
-  const count = t('goal.countOfGoal', { done: day.attemptsCount, goal: day.goalAtThatDay })
+  const count = t('goal.countOfGoal', { completedCount: day.attemptsCount, goal: day.goalAtThatDay })
   return day.goalMet ? `${dateText}, ${count}, ${t('goal.met')}` : `${dateText}, ${count}`
 }
 

@@ -34,7 +34,8 @@ export function GoalCelebration({ onClose }: { onClose?(): void }) {
   const { t } = useTranslation()
   const { isShort } = useLayout()
   const { markGoalCelebrated } = useLearnerActions()
-  const state = useLearnerStore((current) => current)
+  // Read once, so that it still shows its own date after midnight.
+  const [state] = useState(useStateReader())
   const { attemptsCount, goalAtThatDay } = selectTodayProgress(state)
 
   function closeCelebration() {
@@ -51,7 +52,7 @@ export function GoalCelebration({ onClose }: { onClose?(): void }) {
             {t('goal.reached')}
           </ThemedText>
           <ThemedText color="secondary" className="text-center">
-            {t('goal.reachedMessage', { done: attemptsCount, goal: goalAtThatDay })}
+            {t('goal.reachedMessage', { completedCount: attemptsCount, goal: goalAtThatDay })}
           </ThemedText>
           <Surface className="mt-2 w-full max-w-[420px] items-center gap-3 p-4">
             <Chip

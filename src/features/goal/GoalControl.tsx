@@ -11,7 +11,11 @@ import { GoalStepper } from './GoalStepper'
 export function GoalControl({ state }: { state: LearnerState }) {
   const { t } = useTranslation()
   const day = selectTodayProgress(state)
-  const counts = { done: day.attemptsCount, goal: day.goalAtThatDay, remaining: getRemainingCount(day) }
+  const counts = {
+    completedCount: day.attemptsCount,
+    goal: day.goalAtThatDay,
+    remaining: getRemainingCount(day),
+  }
   return (
     <Surface className="gap-3 p-4">
       <GoalStepper

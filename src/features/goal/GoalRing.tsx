@@ -22,7 +22,7 @@ export function GoalRing({ day, size, initialCount = day.attemptsCount, children
     <View
       accessible
       role="img"
-      aria-label={t('goal.ringLabel', { done: day.attemptsCount, goal: day.goalAtThatDay })}
+      aria-label={t('goal.ringLabel', { completedCount: day.attemptsCount, goal: day.goalAtThatDay })}
     >
       <ProgressRing
         fraction={fraction}

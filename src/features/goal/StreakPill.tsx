@@ -5,8 +5,8 @@ import { ThemedText } from '@/components/ThemedText'
 import { useTheme } from '@/theme/ThemeProvider'
 import { FIXED_SHAPE_MAX_SCALE } from '@/theme/useLayout'
 
-/** `isLit` says that today already counts. */
-export function StreakPill({ dayCount, isLit }: { dayCount: number; isLit: boolean }) {
+/** `hasPracticeToday` says that today already counts. */
+export function StreakPill({ dayCount, hasPracticeToday }: { dayCount: number; hasPracticeToday: boolean }) {
   const { t } = useTranslation()
   const { colors, tones } = useTheme()
   return (
@@ -15,10 +15,14 @@ export function StreakPill({ dayCount, isLit }: { dayCount: number; isLit: boole
       role="img"
       aria-label={t('goal.streakLabel', { count: dayCount })}
       className="min-h-9 flex-row items-center gap-1.5 rounded-full px-3"
-      style={{ backgroundColor: isLit ? tones.orange.tint : colors.inset }}
+      style={{ backgroundColor: hasPracticeToday ? tones.orange.tint : colors.inset }}
     >
-      <Icon name="fire" size={17} color="muted" fill={isLit ? 'orange' : undefined} />
-      <ThemedText weight="black" color={isLit ? 'orange' : 'secondary'} maxScale={FIXED_SHAPE_MAX_SCALE}>
+      <Icon name="fire" size={17} color="muted" fill={hasPracticeToday ? 'orange' : undefined} />
+      <ThemedText
+        weight="black"
+        color={hasPracticeToday ? 'orange' : 'secondary'}
+        maxScale={FIXED_SHAPE_MAX_SCALE}
+      >
         {dayCount}
       </ThemedText>
     </View>

@@ -31,10 +31,10 @@ export function GoalCard({ state, streak }: { state: LearnerData; streak: Streak
   const { t } = useTranslation()
   const { isStacked, hasTwoColumns, isTablet, width } = useLayout()
   const day = selectTodayProgress(state)
-  const { attemptsCount: done, goalAtThatDay: goal } = day
+  const { attemptsCount: completedCount, goalAtThatDay: goal } = day
   const status = getGoalStatus(day, streak)
   const title = t(`home.titles.${status}`)
-  const lettersText = t('home.lettersWritten', { count: done - day.counts.flashcards })
+  const lettersText = t('home.lettersWritten', { count: completedCount - day.counts.flashcards })
   const roundsText = t('home.flashcardRounds', { count: day.counts.flashcards })
   const isIdle = status === 'firstDay' || status === 'notStarted' || status === 'streakLost'
   const message =
@@ -46,14 +46,14 @@ export function GoalCard({ state, streak }: { state: LearnerData; streak: Streak
     <Surface className="grow justify-between gap-3 p-4">
       <Pressable
         role="button"
-        aria-label={`${t('goal.ringLabel', { done, goal })}. ${title}. ${message || `${lettersText}, ${roundsText}`}`}
+        aria-label={`${t('goal.ringLabel', { completedCount, goal })}. ${title}. ${message || `${lettersText}, ${roundsText}`}`}
         onPress={() => router.navigate('/goal')}
         className={`items-center gap-3.5 active:opacity-60 ${isVertical ? 'grow justify-center' : 'flex-row'}`}
       >
         <View aria-hidden>
           <GoalRing day={day} size={ringSize}>
             <ThemedText size={32} weight="black" maxScale={1.2} className="-my-1">
-              {done}
+              {completedCount}
             </ThemedText>
             <ThemedText size={14} color="secondary" maxScale={isVertical ? 1.5 : 1.1}>
               {t('goal.ofGoal', { goal })}
@@ -81,7 +81,9 @@ export function GoalCard({ state, streak }: { state: LearnerData; streak: Streak
       </Pressable>
       <WeekStrip state={state} />
       <Button
-        label={t(done === 0 ? 'home.startSession' : 'home.continueSession', { count: getSessionLength(day) })}
+        label={t(completedCount === 0 ? 'home.startSession' : 'home.continueSession', {
+          count: getSessionLength(day),
+        })}
         tone={day.goalMet ? 'neutral' : 'green'}
         onPress={() => router.navigate('/session')}
       />

@@ -37,7 +37,10 @@ export function HomeScreen() {
         className="min-h-11 justify-center active:opacity-60"
       >
         <View aria-hidden>
-          <StreakPill dayCount={streak.current} isLit={selectTodayProgress(state).attemptsCount > 0} />
+          <StreakPill
+            dayCount={streak.current}
+            hasPracticeToday={selectTodayProgress(state).attemptsCount > 0}
+          />
         </View>
       </Pressable>
     </>
@@ -49,7 +52,7 @@ export function HomeScreen() {
         first={
           <>
             <GoalCard state={state} streak={streak} />
-            {isDashboard && <GoalChart state={state} />}
+            {isDashboard && streak.longest > 0 && <GoalChart state={state} />}
           </>
         }
         second={

@@ -31,13 +31,15 @@ function EarnedPointsCard({ state, pointCount }: { state: LearnerData; pointCoun
       </GoalRing>
       <View className="flex-1">
         <ThemedText weight="black">
-          {t('round.today', { done: day.attemptsCount, goal: day.goalAtThatDay })}
+          {t('round.today', { completedCount: day.attemptsCount, goal: day.goalAtThatDay })}
         </ThemedText>
         <ThemedText size={14} color="secondary">
           {t('round.earned', { pointCount })}
         </ThemedText>
       </View>
-      {!isStacked && <StreakPill dayCount={selectStreak(state).current} isLit={day.attemptsCount > 0} />}
+      {!isStacked && (
+        <StreakPill dayCount={selectStreak(state).current} hasPracticeToday={day.attemptsCount > 0} />
+      )}
     </Surface>
   )
 }

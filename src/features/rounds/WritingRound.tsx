@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionPair, type Action } from '@/components/ActionPair'
 import { ScreenFrame } from '@/components/ScreenLayout'
-import type { Attempt } from '@/domain/attempt'
 import type { Exercise } from '@/domain/practiceSession'
 import { isPraised, type ExerciseResult } from '@/features/writing/exerciseResult'
 import { WritingExercise } from '@/features/writing/WritingExercise'
@@ -10,7 +9,7 @@ import { useLearnerActions } from '@/providers/contexts'
 import { RoundHeader } from './RoundHeader'
 import { WritingSummary, type WritingSummaryProps } from './WritingSummary'
 
-type WritingRoundProps = Omit<WritingSummaryProps, 'attempts'> & { exercises: Exercise[] }
+type WritingRoundProps = Omit<WritingSummaryProps, 'results'> & { exercises: Exercise[] }
 
 /**
  * Takes one turn per exercise, then shows the summary. Each letter is saved when it is scored.
@@ -22,12 +21,12 @@ export function WritingRound({ exercises, ...summaryProps }: WritingRoundProps) 
   const { completeWritingRound } = useLearnerActions()
   const [turnIndex, setTurnIndex] = useState(0)
   const [exerciseIndex, setExerciseIndex] = useState(0)
-  const [attempts, setAttempts] = useState<Attempt[]>([])
+  const [results, setResults] = useState<ExerciseResult[]>([])
   const exercise = exercises[exerciseIndex]
   const isLastTurn = turnIndex === exercises.length - 1
 
-  function addAttempt(attempt: Attempt) {
-    setAttempts([...attempts, attempt])
+  function addResult(result: ExerciseResult) {
+    setResults([...results, result])
     if (isLastTurn && (mode === 'memory' || mode === 'listening')) completeWritingRound(mode)
   }
 
@@ -52,12 +51,12 @@ export function WritingRound({ exercises, ...summaryProps }: WritingRoundProps) 
     )
   }
 
-  if (turnIndex === exercises.length) return <WritingSummary {...summaryProps} attempts={attempts} />
+  if (turnIndex === exercises.length) return <WritingSummary {...summaryProps} results={results} />
   return (
     <ScreenFrame
-      header={<RoundHeader index={turnIndex} completedCount={attempts.length} total={exercises.length} />}
+      header={<RoundHeader index={turnIndex} completedCount={results.length} total={exercises.length} />}
     >
-      <WritingExercise exercise={exercise} onScored={addAttempt} renderActions={renderActions} />
+      <WritingExercise exercise={exercise} onScored={addResult} renderActions={renderActions} />
     </ScreenFrame>
   )
 }

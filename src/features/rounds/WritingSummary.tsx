@@ -4,9 +4,11 @@ import { Chip } from '@/components/Chip'
 import { ListSection } from '@/components/ListSection'
 import { ProgressBar } from '@/components/ProgressBar'
 import { ThemedText } from '@/components/ThemedText'
-import type { Attempt, AttemptMode } from '@/domain/attempt'
+import type { AttemptMode } from '@/domain/attempt'
 import { getLetter } from '@/domain/letters'
 import { MASTERY_SCORE } from '@/domain/letterStats'
+import { isFault } from '@/domain/scoring/finding'
+import type { ExerciseResult } from '@/features/writing/exerciseResult'
 import { useLearnerStore } from '@/providers/contexts'
 import { getScoreTone } from '@/theme/getScoreTone'
 import { LetterRow } from './LetterRow'
@@ -14,21 +16,23 @@ import { RoundSummary } from './RoundSummary'
 
 export type WritingSummaryProps = {
   mode: AttemptMode
-  attempts: Attempt[]
+  results: ExerciseResult[]
   repeatAction?: Action
-  /** Good news to show above the scores. */
+  /** A status line to show above the scores. */
   note?: string
 }
 
-export function WritingSummary({ mode, attempts, repeatAction, note }: WritingSummaryProps) {
+export function WritingSummary({ mode, results, repeatAction, note }: WritingSummaryProps) {
   const { t } = useTranslation()
   const today = useLearnerStore((state) => state.today)
+  const attempts = results.map(({ attempt }) => attempt)
+  const hasFault = results.some(({ findings }) => findings.some(isFault))
   const average = Math.round(attempts.reduce((sum, { score }) => sum + score, 0) / attempts.length)
   return (
     <RoundSummary
       source={mode}
       subtitle={t('round.average', { mode: t(`modes.${mode}`), average })}
-      isExcellent={average >= MASTERY_SCORE}
+      isExcellent={average >= MASTERY_SCORE && !hasFault}
       pointCount={attempts.filter(({ localDate }) => localDate === today).length}
       repeatAction={repeatAction}
     >

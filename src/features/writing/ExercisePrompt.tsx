@@ -1,30 +1,19 @@
-import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { ThemedText } from '@/components/ThemedText'
-import type { Exercise } from '@/domain/practiceSession'
-import { useAnnouncement } from '@/providers/contexts'
 import { FIXED_SHAPE_MAX_SCALE, useLayout } from '@/theme/useLayout'
 import { Subtitle } from './Subtitle'
 import type { ExerciseState } from './useExercise'
-import { usePronunciation } from './usePronunciation'
 
-export function ExercisePrompt({ exercise, state }: { exercise: Exercise; state: ExerciseState }) {
+type ExercisePromptProps = { state: ExerciseState; caption: string | undefined; onPlaySound(): void }
+
+export function ExercisePrompt({ state, caption, onPlaySound }: ExercisePromptProps) {
   const { t } = useTranslation()
   const { isShort } = useLayout()
   const { letter, kind, result, isGuided } = state
-  const { playSound, playIfSoundOn, caption } = usePronunciation(letter)
-  const autoplaySound = useEffectEvent(() => {
-    if (kind === 'listening') playSound()
-    if (kind === 'new' || kind === 'review') playIfSoundOn()
-  })
-  useEffect(() => autoplaySound(), [exercise])
-
   const isLetterShown = isGuided || result !== null
   const isReadingShown = kind !== 'listening' || isLetterShown || caption !== undefined
-  const script = t(`scripts.${letter.script}`)
-  useAnnouncement(kind === 'listening' ? undefined : `${t(`prompts.${kind}`)}: ${letter.reading}, ${script}`)
 
   return (
     <View className="flex-row items-center gap-2.5 px-4 pb-2">
@@ -35,7 +24,7 @@ export function ExercisePrompt({ exercise, state }: { exercise: Exercise; state:
             {isReadingShown ? letter.reading : '?'}
           </ThemedText>
           <ThemedText size={14} color="secondary" maxScale={FIXED_SHAPE_MAX_SCALE}>
-            {script}
+            {t(`scripts.${letter.script}`)}
           </ThemedText>
         </View>
       </View>
@@ -50,7 +39,7 @@ export function ExercisePrompt({ exercise, state }: { exercise: Exercise; state:
         tone={kind === 'listening' ? 'blue' : 'neutral'}
         iconColor={kind === 'listening' ? undefined : 'blue'}
         label={t('sound.play')}
-        onPress={playSound}
+        onPress={onPlaySound}
       />
     </View>
   )

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useBottomPadding } from '@/components/ScreenLayout'
-import type { Attempt } from '@/domain/attempt'
 import type { Exercise } from '@/domain/practiceSession'
 import { MAX_WIDTHS, useLayout } from '@/theme/useLayout'
 import { ExercisePrompt } from './ExercisePrompt'
@@ -10,6 +9,7 @@ import { getPadSize } from './getPadSize'
 import { PadControls } from './PadControls'
 import { ResultPanel } from './ResultPanel'
 import { useExercise } from './useExercise'
+import { useSpokenPrompt } from './useSpokenPrompt'
 import { WritingPad } from './WritingPad'
 
 /** The result panel's height with a two-line hint, plus its gap to the pad. */
@@ -20,7 +20,7 @@ type WritingExerciseProps = {
   exercise: Exercise
   /** Leaves out the prompt, for a screen that already shows the letter. */
   isEmbedded?: boolean
-  onScored?(attempt: Attempt): void
+  onScored?(result: ExerciseResult): void
   renderActions(result: ExerciseResult, clearPad: () => void): ReactNode
 }
 
@@ -32,6 +32,7 @@ export function WritingExercise({
   renderActions,
 }: WritingExerciseProps) {
   const state = useExercise(exercise, onScored)
+  const { playSound, caption } = useSpokenPrompt(exercise)
   const { width, height, shorterSide, isTablet, isShort, isStacked } = useLayout()
   const bottomPadding = useBottomPadding()
   // The window stands in for the area until the first layout.
@@ -42,7 +43,7 @@ export function WritingExercise({
   const panelHeight = PANEL_HEIGHTS[isShort ? 'short' : isStacked ? 'largeText' : 'regular']
   const reservedHeight = bottomPadding + (isSideBySide ? 0 : panelHeight)
   const size = getPadSize({ ...area, reservedHeight, isTablet, shorterSide })
-  const prompt = !isEmbedded && <ExercisePrompt exercise={exercise} state={state} />
+  const prompt = !isEmbedded && <ExercisePrompt state={state} caption={caption} onPlaySound={playSound} />
 
   return (
     <View className="w-full flex-1 self-center" style={{ maxWidth: MAX_WIDTHS.singleColumn }}>

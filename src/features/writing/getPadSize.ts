@@ -1,6 +1,6 @@
+import { PAGE_PADDING } from '@/components/ScreenLayout'
 import { PAPER_FRAME } from './Paper'
 
-const PAGE_PADDING = 16
 const MIN_PAD_SIDE = 170
 const TABLET_MAX_SHARE = 0.7
 

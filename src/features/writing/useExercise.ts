@@ -1,12 +1,11 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
-import type { Attempt, AttemptMode } from '@/domain/attempt'
+import type { AttemptMode } from '@/domain/attempt'
 import type { Point } from '@/domain/geometry'
 import type { Exercise, ExerciseKind } from '@/domain/practiceSession'
 import { analyzeDrawing } from '@/domain/scoring/diagnoseDrawing'
 import { prepareTemplates } from '@/domain/scoring/letterTemplate'
-import { useLearnerActions, useServices, useStateReader } from '@/providers/contexts'
-import { selectTodayProgress } from '@/stores/selectors'
+import { useLearnerActions, useServices } from '@/providers/contexts'
 import type { ExerciseResult } from './exerciseResult'
 import { useDemo } from './useDemo'
 
@@ -25,11 +24,10 @@ function getAttemptMode(kind: ExerciseKind, isRevealed: boolean): AttemptMode {
 }
 
 /** The state of one letter on the pad. It starts afresh whenever `exercise` is a new object. */
-export function useExercise(exercise: Exercise, onScored?: (attempt: Attempt) => void) {
+export function useExercise(exercise: Exercise, onScored?: (result: ExerciseResult) => void) {
   const { letter, kind } = exercise
   const { haptics } = useServices()
   const { submitAttempt } = useLearnerActions()
-  const readState = useStateReader()
   const { demoKey, playDemo, stopDemo } = useDemo(letter)
   const [pad, setPad] = useState(EMPTY_PAD)
   const activeTouchId = useSharedValue<number | null>(null)
@@ -60,13 +58,12 @@ export function useExercise(exercise: Exercise, onScored?: (attempt: Attempt) =>
   function checkDrawing() {
     if (activeTouchId.get() !== null || submittedStrokes.current === strokes) return
     submittedStrokes.current = strokes
-    const wasGoalMet = selectTodayProgress(readState()).goalMet
     const outcome = submitAttempt(letter, mode, strokes)
-    setPad({ ...pad, result: { ...analyzeDrawing(strokes, letter), ...outcome, letter, strokes } })
+    const nextResult = { ...analyzeDrawing(strokes, letter), ...outcome, letter, strokes }
+    setPad({ ...pad, result: nextResult })
     stopDemo()
-    if (!wasGoalMet && selectTodayProgress(readState()).goalMet) haptics.playSuccess()
-    else haptics.playTap()
-    onScored?.(outcome.attempt)
+    haptics.playTap()
+    onScored?.(nextResult)
   }
 
   return {

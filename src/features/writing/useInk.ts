@@ -20,7 +20,7 @@ type InkOptions = {
   onStrokeEnd(points: Point[]): void
 }
 
-/** Collects and draws strokes on the UI thread. React hears of a stroke only when it ends. */
+/** Collects and draws strokes on the UI thread. React is involved only through `onStrokeEnd`. */
 export function useInk({ size, strokes, isLocked, activeTouchId, onStrokeEnd }: InkOptions) {
   const activePoints = useSharedValue<Point[]>([])
   // A copy of `strokes` that gains a stroke at once, so that ink does not blink while React catches up.

@@ -4,7 +4,7 @@ export const games = {
     complete: 'Край на рунда',
     excellent: 'Отлична работа!',
     average: '{{mode}} · средно {{average}}',
-    today: '{{done}} от {{goal}} днес',
+    today: '{{completedCount}} от {{goal}} днес',
     earned: '+{{pointCount}} от този рунд',
     practiceTip: 'Докосни буква, за да я упражниш.',
     playAgain: 'Играй пак',

@@ -4,7 +4,7 @@ export const games = {
     complete: 'Round complete',
     excellent: 'Excellent work!',
     average: '{{mode}} · average {{average}}',
-    today: '{{done}} of {{goal}} today',
+    today: '{{completedCount}} of {{goal}} today',
     earned: '+{{pointCount}} from this round',
     practiceTip: 'Tap a letter to practice it.',
     playAgain: 'Play again',

@@ -5,7 +5,7 @@ import type { Services, Unsubscribe } from '@/services/services'
 import type { LearnerStore, ReadProblem } from '../learnerState'
 import { queueToast } from '../queueToast'
 import { createEntry, getEntity, listChangedKeys, type PersistedData } from './entities'
-import { readKey, type KeyReading } from './readKey'
+import { readKey, type ReadResult } from './readKey'
 import { DAILY_PROGRESS_PREFIX, KEY_PREFIX, listCurrentKeys, SETTINGS_KEY } from './storageKeys'
 
 const PROBLEMS_BY_SEVERITY: ReadProblem[] = ['newerFormat', 'corrupt', 'unavailable']
@@ -17,7 +17,7 @@ const NO_PRACTICE = { progress: EMPTY_PROGRESS, attempts: [], flashcardRounds: [
  */
 export function createPersistence(store: LearnerStore, services: Services) {
   const { clock, logger, storage, system } = services
-  const readings = new Map<string, KeyReading>()
+  const readResults = new Map<string, ReadResult>()
   const dirtyKeys = new Set<string>()
   /** The state up to which changes are in `dirtyKeys` or in storage. */
   let trackedData: PersistedData = store.getState()
@@ -53,12 +53,12 @@ export function createPersistence(store: LearnerStore, services: Services) {
   }
 
   /** Reports each problem once, and withdraws `unavailable` when every read has succeeded. */
-  function getReadProblem(newReadings: [string, KeyReading][]): ReadProblem | null {
+  function getReadProblem(newResults: [string, ReadResult][]): ReadProblem | null {
     const { isLoaded, readProblem } = store.getState()
-    const problems = newReadings
-      .filter(([key, { problem }]) => problem !== readings.get(key)?.problem)
+    const problems = newResults
+      .filter(([key, { problem }]) => problem !== readResults.get(key)?.problem)
       .map(([, { problem }]) => problem)
-    const isUnavailable = !hasListedKeys || newReadings.some(([, { problem }]) => problem === 'unavailable')
+    const isUnavailable = !hasListedKeys || newResults.some(([, { problem }]) => problem === 'unavailable')
     if (isUnavailable && !isLoaded) problems.push('unavailable')
     if (isUnavailable || readProblem !== 'unavailable') problems.push(readProblem)
     return PROBLEMS_BY_SEVERITY.find((problem) => problems.includes(problem)) ?? null
@@ -75,18 +75,18 @@ export function createPersistence(store: LearnerStore, services: Services) {
     return { ...data, settings: { ...settings, ...inferred } }
   }
 
-  function mergeReadings(newReadings: [string, KeyReading][]) {
+  function mergeReadResults(newResults: [string, ReadResult][]) {
     const { today, settings, progress, attempts, flashcardRounds } = store.getState()
     let data: PersistedData = { settings, progress, attempts, flashcardRounds }
-    const readProblem = getReadProblem(newReadings)
+    const readProblem = getReadProblem(newResults)
     trackChanges(data)
-    for (const [key, reading] of newReadings) {
-      readings.set(key, reading)
-      if (reading.value) data = getEntity(key).mergeValue(data, reading.value, fallbackSettings)
+    for (const [key, result] of newResults) {
+      readResults.set(key, result)
+      if (result.value) data = getEntity(key).mergeValue(data, result.value, fallbackSettings)
       // Replacing a corrupt value keeps the next launch from reporting it again.
-      if (reading.problem === 'corrupt') dirtyKeys.add(key)
+      if (result.problem === 'corrupt') dirtyKeys.add(key)
     }
-    if (newReadings.some(([key, { problem }]) => key === SETTINGS_KEY && problem)) data = inferSettings(data)
+    if (newResults.some(([key, { problem }]) => key === SETTINGS_KEY && problem)) data = inferSettings(data)
     trackedData = data
 
     // A lost key or an interrupted write can leave the goal or a badge behind the totals. No toast is due.
@@ -94,36 +94,37 @@ export function createPersistence(store: LearnerStore, services: Services) {
     const unlock = { unlockedAt: clock.getNow().toISOString(), localDate: today }
     data = { ...data, progress: unlockAchievements(alignedProgress, unlock).progress }
     trackChanges(data)
-    store.setState({ ...data, readProblem, isLoaded: true })
+    const areSettingsRead = readResults.get(SETTINGS_KEY)?.isWritable === true
+    store.setState({ ...data, readProblem, areSettingsRead, isLoaded: true })
   }
 
   async function readPendingKeys() {
     const { isLoaded, today } = store.getState()
     const needsListing = !hasListedKeys
     const launchKeys = isLoaded ? [] : listCurrentKeys(today)
-    const keys = new Set([...launchKeys, ...(await listHistoryKeys()), ...readings.keys(), ...dirtyKeys])
-    const pendingKeys = [...keys].filter((key) => !readings.get(key)?.isWritable)
+    const keys = new Set([...launchKeys, ...(await listHistoryKeys()), ...readResults.keys(), ...dirtyKeys])
+    const pendingKeys = [...keys].filter((key) => !readResults.get(key)?.isWritable)
     if (pendingKeys.length === 0 && !needsListing) return
-    const readEntry = async (key: string): Promise<[string, KeyReading]> => [
+    const readEntry = async (key: string): Promise<[string, ReadResult]> => [
       key,
       await readKey(key, services),
     ]
-    mergeReadings(await Promise.all(pendingKeys.map(readEntry)))
+    mergeReadResults(await Promise.all(pendingKeys.map(readEntry)))
   }
 
   /** Returns false when a change remains unsaved. */
   async function writeDirtyKeys(): Promise<boolean> {
-    const keys = [...dirtyKeys].filter((key) => readings.get(key)?.isWritable)
+    const keys = [...dirtyKeys].filter((key) => readResults.get(key)?.isWritable)
     keys.forEach((key) => dirtyKeys.delete(key))
     try {
-      const entries = keys.map((key) => createEntry(store.getState(), key, readings.get(key)?.value))
+      const entries = keys.map((key) => createEntry(store.getState(), key, readResults.get(key)?.value))
       if (entries.length > 0) await storage.multiSet(entries)
     } catch (error) {
       logger.logError(`Keys ${keys.join(', ')} could not be written`, error)
       keys.forEach((key) => dirtyKeys.add(key))
       return false
     }
-    return ![...dirtyKeys].some((key) => readings.get(key)?.isWritable === false)
+    return ![...dirtyKeys].some((key) => readResults.get(key)?.isWritable === false)
   }
 
   function showToast(kind: 'writeFailed' | 'resetFailed') {
@@ -137,29 +138,27 @@ export function createPersistence(store: LearnerStore, services: Services) {
     })
   }
 
-  async function removePractice(): Promise<boolean> {
+  async function removePractice() {
     const isPracticeKey = (key: string) => key.startsWith(KEY_PREFIX) && key !== SETTINGS_KEY
     try {
       await storage.multiRemove((await storage.getAllKeys()).filter(isPracticeKey))
     } catch (error) {
       logger.logError('Progress could not be removed', error)
       // Some keys may be gone, so storage is brought back to the state that is still on screen.
-      const writableKeys = [...readings.keys()].filter((key) => readings.get(key)?.isWritable)
+      const writableKeys = [...readResults.keys()].filter((key) => readResults.get(key)?.isWritable)
       writableKeys.filter(isPracticeKey).forEach((key) => dirtyKeys.add(key))
       await writeDirtyKeys()
-      showToast('resetFailed')
-      return false
+      return showToast('resetFailed')
     }
 
-    for (const key of [...readings.keys(), ...dirtyKeys].filter(isPracticeKey)) {
-      readings.delete(key)
+    for (const key of [...readResults.keys(), ...dirtyKeys].filter(isPracticeKey)) {
+      readResults.delete(key)
       dirtyKeys.delete(key)
     }
     const { settings, today } = store.getState()
     trackedData = { settings, ...NO_PRACTICE }
     const progress = recordGoal(EMPTY_PROGRESS, today, settings.dailyGoal)
     store.setState({ ...NO_PRACTICE, progress, toasts: [{ kind: 'resetDone' }], readProblem: null })
-    return true
   }
 
   return {

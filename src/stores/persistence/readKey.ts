@@ -4,7 +4,7 @@ import { getEntity } from './entities'
 import { getRecoveryKey } from './storageKeys'
 import { parseValue } from './storedValue'
 
-export type KeyReading = {
+export type ReadResult = {
   /** True when a write would destroy nothing: the key is absent, was parsed, or has a recovery copy. */
   isWritable: boolean
   problem: ReadProblem | null
@@ -22,7 +22,7 @@ async function copyToRecoveryKey(storage: KeyValueStorage, key: string, text: st
 }
 
 /** Never rejects: every failure is logged and returned as a `problem`. */
-export async function readKey(key: string, { storage, logger }: Services): Promise<KeyReading> {
+export async function readKey(key: string, { storage, logger }: Services): Promise<ReadResult> {
   try {
     const text = await storage.getItem(key)
     if (text === null) return { isWritable: true, problem: null }

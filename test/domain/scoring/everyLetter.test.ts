@@ -32,7 +32,7 @@ test.each(LETTER_CASES)('$letter.id written small in a corner has no finding', (
   expect(diagnoseDrawing(transformDrawing(strokes, 0.3, 0.65, 0.05), letter)).toEqual([])
 })
 
-test.each(LETTER_CASES)('$letter.id traced by a wobbly finger has no fault', ({ letter, strokes }) => {
+test.each(LETTER_CASES)('$letter.id traced with jitter has no fault', ({ letter, strokes }) => {
   const random = createSeededRandom(letter.order)
   const traces = Array.from({ length: WOBBLY_TRACE_COUNT }, () => addWobble(strokes, random))
   expect(traces.flatMap((trace) => diagnoseDrawing(trace, letter)).filter(isFault)).toEqual([])
