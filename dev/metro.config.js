@@ -2,6 +2,9 @@ const path = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
+// Expo's dev server calls this from the second page load on, and Node 20 lacks it.
+require('promise.withresolvers/auto')
+
 const repositoryRoot = path.resolve(__dirname, '..')
 const config = getDefaultConfig(__dirname)
 config.watchFolders = [repositoryRoot]
