@@ -48,27 +48,22 @@ export function recordAttempt(progress: Progress, attempt: Attempt, dailyGoal: n
   }
 }
 
+function addCompletedRound(gameStats: GameStats, game: keyof GameStats['completedRounds']): GameStats {
+  const { completedRounds } = gameStats
+  return { ...gameStats, completedRounds: { ...completedRounds, [game]: completedRounds[game] + 1 } }
+}
+
 /** Earns no goal point: each attempt of the round has already earned its own. */
 export function recordWritingRound(progress: Progress, game: WritingGame): Progress {
-  const { completedRounds } = progress.gameStats
-  return {
-    ...progress,
-    gameStats: {
-      ...progress.gameStats,
-      completedRounds: { ...completedRounds, [game]: completedRounds[game] + 1 },
-    },
-  }
+  return { ...progress, gameStats: addCompletedRound(progress.gameStats, game) }
 }
 
 export function recordFlashcardRound(progress: Progress, round: FlashcardRound, dailyGoal: number): Progress {
-  const { completedRounds, bestFlashcardScore } = progress.gameStats
+  const bestFlashcardScore = Math.max(progress.gameStats.bestFlashcardScore, round.correct)
   return {
     ...progress,
     dailyHistory: addGoalPoint(progress.dailyHistory, round.localDate, dailyGoal, 'flashcards'),
-    gameStats: {
-      completedRounds: { ...completedRounds, flashcards: completedRounds.flashcards + 1 },
-      bestFlashcardScore: Math.max(bestFlashcardScore, round.correct),
-    },
+    gameStats: { ...addCompletedRound(progress.gameStats, 'flashcards'), bestFlashcardScore },
   }
 }
 

@@ -7,8 +7,7 @@ import { ThemedText } from '@/components/ThemedText'
 import type { AttemptMode } from '@/domain/attempt'
 import { getLetter } from '@/domain/letters'
 import { MASTERY_SCORE } from '@/domain/letterStats'
-import { isFault } from '@/domain/scoring/finding'
-import type { ExerciseResult } from '@/features/writing/exerciseResult'
+import { hasFault, type ExerciseResult } from '@/features/writing/exerciseResult'
 import { useLearnerStore } from '@/providers/contexts'
 import { getScoreTone } from '@/theme/getScoreTone'
 import { LetterRow } from './LetterRow'
@@ -26,13 +25,12 @@ export function WritingSummary({ mode, results, repeatAction, note }: WritingSum
   const { t } = useTranslation()
   const today = useLearnerStore((state) => state.today)
   const attempts = results.map(({ attempt }) => attempt)
-  const hasFault = results.some(({ findings }) => findings.some(isFault))
   const average = Math.round(attempts.reduce((sum, { score }) => sum + score, 0) / attempts.length)
   return (
     <RoundSummary
       source={mode}
       subtitle={t('round.average', { mode: t(`modes.${mode}`), average })}
-      isExcellent={average >= MASTERY_SCORE && !hasFault}
+      isExcellent={average >= MASTERY_SCORE && !results.some(hasFault)}
       pointCount={attempts.filter(({ localDate }) => localDate === today).length}
       repeatAction={repeatAction}
     >

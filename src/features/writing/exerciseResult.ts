@@ -14,12 +14,16 @@ export type ExerciseResult = DrawingAnalysis & {
   isNewBest: boolean
 }
 
-/** A fault forfeits the praise and the stamp, whatever the score. */
-export function isPraised({ findings, attempt }: ExerciseResult): boolean {
-  return attempt.score >= MASTERY_SCORE && !findings.some(isFault)
+export function hasFault({ findings }: ExerciseResult): boolean {
+  return findings.some(isFault)
 }
 
-export function getResultTone({ findings, attempt }: ExerciseResult): Tone {
-  if (findings.some(({ kind }) => kind === 'wrongLetter' || kind === 'unrecognized')) return 'red'
-  return findings.some(isFault) ? 'orange' : getScoreTone(attempt.score)
+/** A fault forfeits the praise and the stamp, whatever the score. */
+export function isPraised(result: ExerciseResult): boolean {
+  return result.attempt.score >= MASTERY_SCORE && !hasFault(result)
+}
+
+export function getResultTone(result: ExerciseResult): Tone {
+  if (result.findings.some(({ kind }) => kind === 'wrongLetter' || kind === 'unrecognized')) return 'red'
+  return hasFault(result) ? 'orange' : getScoreTone(result.attempt.score)
 }

@@ -1,12 +1,13 @@
 import { findDailyProgress } from '@/domain/dailyProgress'
 import { getLetter, getReferenceStrokes } from '@/domain/letters'
-import { createLearnerStore } from '@/stores/createLearnerStore'
 import { selectStreak, selectTodayProgress } from '@/stores/selectors'
-import { startLearnerStore } from '@/stores/startLearnerStore'
 import { createFailingStorage } from '../../../dev/fakes/createFailingStorage'
 import { createFakeServices } from '../../../dev/fakes/createFakeServices'
 import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage'
 import { createAnswers } from '../../../dev/fixtures/replayDays'
+import { flushTasks, launchStore } from '../../support/launchStore'
+
+export { flushTasks }
 
 /** The local date of the fake clock's default time, a Wednesday. */
 export const TODAY = '2027-05-19'
@@ -18,9 +19,6 @@ const EXTRA_STROKE = [
 
 beforeEach(() => void jest.useFakeTimers())
 afterEach(() => void jest.clearAllTimers())
-
-/** Lets queued storage calls and zero-delay timers finish. */
-export const flushTasks = () => jest.advanceTimersByTimeAsync(0)
 
 /**
  * Starts the store on stand-ins, with `entries` in storage. With `goal`, it also completes onboarding.
@@ -80,9 +78,9 @@ export async function launchApp({ entries = [], goal, shouldFail = (call) => fal
     async restart() {
       await flushTasks()
       stopStore()
-      store = createLearnerStore(services)
-      stopStore = await startLearnerStore(store, services)
-      await flushTasks()
+      const launch = await launchStore(services)
+      store = launch.store
+      stopStore = launch.stopStore
     },
     stop: () => stopStore(),
   }
